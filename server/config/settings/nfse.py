@@ -1,0 +1,1 @@
+"""NFS-e Nacional adapter settings."""

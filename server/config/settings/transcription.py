@@ -1,0 +1,1 @@
+"""Transcriber and Summarizer adapter settings."""

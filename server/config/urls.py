@@ -1,0 +1,21 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("enquadre.accounts.urls")),
+    path("", include("enquadre.patients.urls")),
+    path("", include("enquadre.notifications.urls")),
+    path("", include("enquadre.certificates.urls")),
+    path("", include("enquadre.patient_import.urls")),
+    path("", include("enquadre.supervision.urls")),
+    path("", include("enquadre.reminders.urls")),
+    path("", include("enquadre.finances.urls")),
+    path("", include("enquadre.records.urls")),
+    path("", include("enquadre.assessments.urls")),
+    path("", include("enquadre.documents.urls")),
+    path("", include("enquadre.recordings.urls")),
+    path("", include("enquadre.invoices.urls")),
+    path("", include("enquadre.agenda.urls")),
+    path("", include("enquadre.calendar_sync.urls")),
+    path("", include("enquadre.history.urls")),
+    path("", include("enquadre.account_data.urls")),
+]

@@ -1,0 +1,2 @@
+def seed_assessments() -> None:
+    """Create the active account's sample assessments."""

@@ -1,0 +1,2 @@
+def seed_documents() -> None:
+    """Create the active account's sample documents."""

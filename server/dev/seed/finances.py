@@ -1,0 +1,2 @@
+def seed_finances() -> None:
+    """Create the active account's sample finances."""

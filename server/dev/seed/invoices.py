@@ -1,0 +1,2 @@
+def seed_invoices() -> None:
+    """Create the active account's sample invoices."""

@@ -1,0 +1,2 @@
+def seed_recordings() -> None:
+    """Create the active account's sample recordings."""

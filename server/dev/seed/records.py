@@ -1,0 +1,2 @@
+def seed_records() -> None:
+    """Create the active account's sample records."""

@@ -1,0 +1,2 @@
+def seed_supervision() -> None:
+    """Create the active account's sample supervision."""

@@ -1,0 +1,1 @@
+"""Hands the stand-in to the dev server."""

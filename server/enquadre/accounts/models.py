@@ -1,0 +1,76 @@
+import uuid
+from datetime import date, datetime, time
+from typing import ClassVar
+from zoneinfo import ZoneInfo
+
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from enquadre.core.encryption import EncryptedTextField
+
+
+class AccountManager(BaseUserManager["Account"]):
+    def get_by_natural_key(self, username: str | None) -> "Account":
+        return self.get(owner_email=str(username).lower())
+
+
+class Account(AbstractBaseUser):
+    """One psychologist's practice, and her login."""
+
+    class Plan(models.TextChoices):
+        BASIC = "basic"
+        PERFORMANCE = "performance"
+
+    class Language(models.TextChoices):
+        PORTUGUESE = "pt-BR"
+        ENGLISH = "en"
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    owner_email = models.EmailField(unique=True)
+    name = models.CharField(max_length=120)
+    reg_number = models.CharField(max_length=20, blank=True)
+    cpf = EncryptedTextField(blank=True)
+    plan = models.CharField(max_length=20, choices=Plan, default=Plan.BASIC)
+    subscription_active = models.BooleanField(default=True)
+    calendar_linked = models.BooleanField(default=False)
+    time_zone = models.CharField(max_length=64, default="America/Sao_Paulo")
+    # The language of everything the server writes: messages, link pages, PDFs and notifications.
+    language = models.CharField(max_length=5, choices=Language, default=Language.PORTUGUESE)
+    deletion_requested_at = models.DateTimeField(null=True, blank=True)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    objects: ClassVar[AccountManager] = AccountManager()
+
+    USERNAME_FIELD = "owner_email"
+    EMAIL_FIELD = "owner_email"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(owner_email=Lower("owner_email")), name="lowercase_email"
+            )
+        ]
+
+    @property
+    def tzinfo(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone)
+
+    def convert_to_local_time(self, instant: datetime) -> datetime:
+        return instant.astimezone(self.tzinfo)
+
+    def get_current_date(self) -> date:
+        return self.convert_to_local_time(timezone.now()).date()
+
+    def get_day_start(self, day: date) -> datetime:
+        return datetime.combine(day, time.min, self.tzinfo)
+
+
+class DeviceToken(models.Model):
+    """A sign-in on one device. DRF's `TokenAuthentication` requires the names `key` and `user`."""
+
+    key = models.CharField(primary_key=True, max_length=64, help_text="SHA-256 of the secret token.")
+    user = models.ForeignKey(Account, on_delete=models.CASCADE, related_name="device_tokens")
+    created_at = models.DateTimeField(default=timezone.now)
+    last_used_at = models.DateTimeField(default=timezone.now)

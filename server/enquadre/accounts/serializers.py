@@ -1,0 +1,65 @@
+import re
+from functools import cache
+from typing import Any
+from zoneinfo import available_timezones
+
+from rest_framework import serializers
+
+from enquadre.accounts.models import Account
+from enquadre.core.serializers import CpfField
+
+# The regional council's number, then the registration, which a secondary one prefixes with IS.
+CRP_PATTERN = re.compile(r"(?:CRP)?[\s:-]*([0-9]{1,2})\s*[/ -]\s*((?:IS)?[0-9]{3,6}(?:-[0-9])?)")
+
+get_time_zone_names = cache(available_timezones)
+
+
+class AccountSerializer(serializers.ModelSerializer[Account]):
+    cpf = CpfField(required=False, allow_blank=True)
+
+    class Meta:
+        model = Account
+        fields = [
+            "id",
+            "owner_email",
+            "name",
+            "reg_number",
+            "cpf",
+            "plan",
+            "calendar_linked",
+            "time_zone",
+            "language",
+            "deletion_requested_at",
+            "created_at",
+        ]
+        read_only_fields = ["owner_email", "plan", "calendar_linked", "deletion_requested_at"]
+
+    def validate_reg_number(self, reg_number: str) -> str:
+        if not reg_number:
+            return ""
+        match = CRP_PATTERN.fullmatch(reg_number.upper().replace(".", ""))
+        if match is None:
+            raise serializers.ValidationError("reg_number must look like 06/123456", code="invalid_crp")
+        return f"{int(match[1]):02}/{match[2]}"
+
+    def validate_time_zone(self, time_zone: str) -> str:
+        if time_zone not in get_time_zone_names():
+            raise serializers.ValidationError(f"time_zone must be an IANA name, got {time_zone!r}")
+        return time_zone
+
+    def update(self, instance: Account, validated_data: dict[str, Any]) -> Account:
+        # Saving every column would revert a concurrent change of password, plan or subscription.
+        for name, value in validated_data.items():
+            setattr(instance, name, value)
+        instance.save(update_fields=validated_data.keys())
+        return instance
+
+
+class CredentialsSerializer(serializers.Serializer[Any]):
+    email = serializers.EmailField(max_length=254)
+    password = serializers.CharField(max_length=256, trim_whitespace=False)
+
+
+class SignInResultSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    account = AccountSerializer()

@@ -1,0 +1,9 @@
+from django.urls import path
+
+from enquadre.accounts.views import AccountView, SignInView, SignOutView
+
+urlpatterns = [
+    path("auth/sign-in", SignInView.as_view()),
+    path("auth/sign-out", SignOutView.as_view()),
+    path("account", AccountView.as_view()),
+]

@@ -1,0 +1,23 @@
+from typing import Any
+from urllib.parse import parse_qs, urlsplit
+
+from rest_framework.pagination import CursorPagination
+from rest_framework.response import Response
+
+
+class NewestFirstPagination(CursorPagination):
+    """Cursor pages cost the same at any depth. Subclass to set another `ordering`."""
+
+    page_size = 30
+    ordering: str | tuple[str, ...] = ("-created_at", "-id")
+
+    def get_paginated_response(self, data: Any) -> Response:
+        next_link = self.get_next_link()
+        next_cursor = parse_qs(urlsplit(next_link).query)["cursor"][0] if next_link else None
+        return Response({"results": data, "next_cursor": next_cursor})
+
+    def get_paginated_response_schema(self, schema: Any) -> dict[str, Any]:
+        return {
+            "type": "object",
+            "properties": {"results": schema, "next_cursor": {"type": "string", "nullable": True}},
+        }

@@ -1,0 +1,40 @@
+from django.db import models
+from django.utils import timezone
+
+from enquadre.core.models import AccountOwnedModel
+from enquadre.messaging.models import OutgoingMessage
+from enquadre.patients.models import Patient
+
+
+class LinkPurpose(models.TextChoices):
+    """Each value is also the resource that is invalidated when such a link changes."""
+
+    ANAMNESIS = "anamneses"
+    ASSESSMENT = "assessments"
+    DOCUMENT = "documents"
+
+
+class LinkState(models.TextChoices):
+    OPEN = "open"
+    USED = "used"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+
+
+class PatientLink(AccountOwnedModel):
+    patient = models.ForeignKey(Patient, on_delete=models.CASCADE)
+    purpose = models.CharField(max_length=20, choices=LinkPurpose)
+    token_digest = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+    used_at = models.DateTimeField(null=True)
+    revoked_at = models.DateTimeField(null=True)
+    # Null when the link was not sent on WhatsApp.
+    message = models.ForeignKey(OutgoingMessage, on_delete=models.SET_NULL, null=True, related_name="+")
+
+    @property
+    def state(self) -> LinkState:
+        if self.used_at:
+            return LinkState.USED
+        if self.revoked_at:
+            return LinkState.REVOKED
+        return LinkState.OPEN if timezone.now() < self.expires_at else LinkState.EXPIRED

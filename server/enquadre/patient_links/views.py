@@ -1,0 +1,72 @@
+from abc import ABC, abstractmethod
+from http import HTTPStatus
+from typing import Any, ClassVar
+
+from django import forms
+from django.db import transaction
+from django.http import HttpRequest, HttpResponse, QueryDict
+from django.shortcuts import render
+from django.utils import timezone, translation
+from django.utils.decorators import method_decorator
+from django.views import View
+from django.views.decorators.cache import never_cache
+from django.views.decorators.csrf import csrf_exempt
+
+from enquadre.accounts.models import Account
+from enquadre.accounts.subscriptions import is_account_operating
+from enquadre.core.account_scope import activate_account_scope
+from enquadre.core.digests import compute_sha256
+from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.patient_links.models import LinkPurpose, LinkState, PatientLink
+
+
+# The secret in the URL is the only credential, so a cross-site request has no cookie to abuse.
+@method_decorator([csrf_exempt, never_cache], name="dispatch")
+class PatientLinkView(View, ABC):
+    """A form behind a one-use link. Only a valid submission consumes the link: chat previews open it too."""
+
+    purpose: ClassVar[LinkPurpose]
+    form_template_name: ClassVar[str]
+    submitted_template_name: ClassVar[str]
+
+    @abstractmethod
+    def build_form(self, link: PatientLink, data: QueryDict | None) -> forms.Form: ...
+
+    @abstractmethod
+    def save_submission(self, link: PatientLink, form: forms.Form) -> None:
+        """Store the valid `form`. It runs once per link, in the transaction that consumes the link."""
+
+    def get_context(self, link: PatientLink, form: forms.Form) -> dict[str, Any]:
+        return {"account": link.account, "patient": link.patient, "form": form}
+
+    def get(self, request: HttpRequest, token: str) -> HttpResponse:
+        return self._respond(token, data=None)
+
+    def post(self, request: HttpRequest, token: str) -> HttpResponse:
+        return self._respond(token, data=request.POST)
+
+    @transaction.atomic
+    def _respond(self, token: str, *, data: QueryDict | None) -> HttpResponse:
+        links = PatientLink.unscoped.filter(purpose=self.purpose, token_digest=compute_sha256(token))
+        link = links.select_for_update(no_key=True).first()
+        if link is None:
+            with translation.override(Account.Language.PORTUGUESE):
+                return render(self.request, "patient_links/unknown.html", status=HTTPStatus.NOT_FOUND)
+
+        with activate_account_scope(link.account):
+            state = link.state if is_account_operating(link.account) else LinkState.REVOKED
+            if state != LinkState.OPEN:
+                return render(self.request, f"patient_links/{state}.html", status=HTTPStatus.GONE)
+
+            form = self.build_form(link, data)
+            if not form.is_valid():
+                status = HTTPStatus.BAD_REQUEST if form.is_bound else HTTPStatus.OK
+                return render(
+                    self.request, self.form_template_name, self.get_context(link, form), status=status
+                )
+
+            link.used_at = timezone.now()
+            link.save(update_fields=["used_at"])
+            self.save_submission(link, form)
+            broadcast_invalidation(link.purpose)
+            return render(self.request, self.submitted_template_name, self.get_context(link, form))

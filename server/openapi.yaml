@@ -1,0 +1,1909 @@
+openapi: 3.0.3
+info:
+  title: Enquadre API
+  version: 1.0.0
+paths:
+  /account:
+    get:
+      operationId: account_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: account_partial_update
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/sign-in:
+    post:
+      operationId: auth_sign_in_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /holidays:
+    get:
+      operationId: holidays_list
+      description: National holidays, with Carnaval and Corpus Christi as optional
+        days.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+          minLength: 1
+        required: true
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2090
+          minimum: 2000
+        required: true
+      tags:
+      - holidays
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Holiday'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications:
+    get:
+      operationId: notifications_list
+      description: Alerts for the account's owner, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/mark-read:
+    post:
+      operationId: notifications_mark_read_create
+      description: Alerts for the account's owner, newest first.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notifications/unread-count:
+    get:
+      operationId: notifications_unread_count_retrieve
+      description: Alerts for the account's owner, newest first.
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patients:
+    get:
+      operationId: patients_list
+      description: 'The list is not paginated: the app keeps all of it for offline
+        search.'
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: patients_create
+      description: 'The list is not paginated: the app keeps all of it for offline
+        search.'
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatientRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patients/{id}:
+    patch:
+      operationId: patients_partial_update
+      description: 'The list is not paginated: the app keeps all of it for offline
+        search.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPatientRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patients/{id}/archive:
+    post:
+      operationId: patients_archive_create
+      description: Patient actions that also change her sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArchiveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patients/{id}/reprice:
+    post:
+      operationId: patients_reprice_create
+      description: Patient actions that also change her sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RepriceRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patients/{id}/restore:
+    post:
+      operationId: patients_restore_create
+      description: Patient actions that also change her sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reminder-settings:
+    get:
+      operationId: reminder_settings_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - reminder-settings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: reminder_settings_partial_update
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - reminder-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReminderSettingsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /reminders:
+    get:
+      operationId: reminders_list
+      description: A session's reminder log. Creating a reminder resends one that
+        was not delivered.
+      parameters:
+      - in: query
+        name: session
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Reminder'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: reminders_create
+      description: A session's reminder log. Creating a reminder resends one that
+        was not delivered.
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /schedule-preview:
+    get:
+      operationId: schedule_preview_retrieve
+      description: What a session or series would overlap, and the holidays that it
+        would fall on.
+      parameters:
+      - in: query
+        name: duration_minutes
+        schema:
+          type: integer
+          maximum: 240
+          minimum: 15
+        required: true
+      - in: query
+        name: edited_session_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+          minLength: 1
+        required: true
+      - in: query
+        name: occurrence_count
+        schema:
+          type: integer
+          maximum: 52
+          minimum: 1
+      - in: query
+        name: rule
+        schema:
+          enum:
+          - weekly
+          - biweekly
+          - monthly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+          minLength: 1
+      - in: query
+        name: skips_holidays
+        schema:
+          type: boolean
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - schedule-preview
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SchedulePreview'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /series:
+    post:
+      operationId: series_create
+      description: Creating a series creates its sessions. The first one has the series'
+        id.
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /series/{id}:
+    get:
+      operationId: series_retrieve
+      description: Creating a series creates its sessions. The first one has the series'
+        id.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - series
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /series/{id}/renewal:
+    post:
+      operationId: series_renewal_create
+      description: Creating a series creates its sessions. The first one has the series'
+        id.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - series
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SeriesRenewalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Series'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions:
+    get:
+      operationId: sessions_list
+      description: Sessions. Days are cut in the account's time zone.
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+        required: true
+      - in: query
+        name: start_date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: sessions_create
+      description: Sessions. Days are cut in the account's time zone.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/{id}:
+    get:
+      operationId: sessions_retrieve
+      description: Sessions. Days are cut in the account's time zone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: sessions_partial_update
+      description: Sessions. Days are cut in the account's time zone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSessionEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/{id}/status:
+    post:
+      operationId: sessions_status_create
+      description: Sessions. Days are cut in the account's time zone.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatusChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/cancel:
+    post:
+      operationId: sessions_cancel_create
+      description: Cancel the open sessions among `session_ids`.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionIdsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/reopen:
+    post:
+      operationId: sessions_reopen_create
+      description: Undo done, missed or cancelled for each of `session_ids`.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionIdsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/unresolved:
+    get:
+      operationId: sessions_unresolved_retrieve
+      description: The latest 100 sessions that have ended and are still open.
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnresolvedSessions'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sessions/upcoming:
+    get:
+      operationId: sessions_upcoming_list
+      description: The next start and the number of future sessions of each patient
+        who has any.
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UpcomingSummary'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    Account:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        owner_email:
+          type: string
+          format: email
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        reg_number:
+          type: string
+          maxLength: 20
+        cpf:
+          type: string
+        plan:
+          enum:
+          - basic
+          - performance
+          type: string
+          x-spec-enum-id: de6dc4944fb51542
+          readOnly: true
+        calendar_linked:
+          type: boolean
+          readOnly: true
+        time_zone:
+          type: string
+          maxLength: 64
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+        deletion_requested_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - calendar_linked
+      - cpf
+      - created_at
+      - deletion_requested_at
+      - id
+      - language
+      - name
+      - owner_email
+      - plan
+      - reg_number
+      - time_zone
+    ArchiveRequest:
+      type: object
+      properties:
+        cancels_future_sessions:
+          type: boolean
+      required:
+      - cancels_future_sessions
+    CredentialsRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    ErrorBody:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldError'
+      required:
+      - code
+      - field_errors
+      - message
+    FieldError:
+      type: object
+      properties:
+        field:
+          type: string
+          description: Nested fields are joined with dots.
+        code:
+          type: string
+        params:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - field
+      - params
+    Holiday:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+        is_optional:
+          type: boolean
+      required:
+      - date
+      - is_optional
+      - name
+    MarkReadRequest:
+      type: object
+      properties:
+        created_until:
+          type: string
+          format: date-time
+          description: '`created_at` of the newest notification that was seen.'
+      required:
+      - created_until
+    MessageDelivery:
+      type: object
+      properties:
+        state:
+          enum:
+          - pending
+          - sending
+          - unconfirmed
+          - sent
+          - failed
+          - delivered
+          - read
+          type: string
+          x-spec-enum-id: 92bccc2877572acd
+        failure_reason:
+          enum:
+          - recipient_unreachable
+          - service_unavailable
+          - not_configured
+          - rejected
+          - ''
+          type: string
+          x-spec-enum-id: 2aaaad5f2874e825
+        sent_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - failure_reason
+      - sent_at
+      - state
+    MessageDeliveryRequest:
+      type: object
+      properties:
+        state:
+          enum:
+          - pending
+          - sending
+          - unconfirmed
+          - sent
+          - failed
+          - delivered
+          - read
+          type: string
+          x-spec-enum-id: 92bccc2877572acd
+        failure_reason:
+          enum:
+          - recipient_unreachable
+          - service_unavailable
+          - not_configured
+          - rejected
+          - ''
+          type: string
+          x-spec-enum-id: 2aaaad5f2874e825
+        sent_at:
+          type: string
+          format: date-time
+          nullable: true
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        subject_kind:
+          enum:
+          - session
+          - anamnesis
+          - assessment
+          - recording
+          - document
+          - invoice
+          - calendar
+          - account_export
+          - ''
+          type: string
+          x-spec-enum-id: 2ed9c644f10ee415
+        subject_id:
+          type: string
+          format: uuid
+          nullable: true
+        patient_id:
+          type: string
+          format: uuid
+          nullable: true
+        is_urgent:
+          type: boolean
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - created_at
+      - id
+      - is_urgent
+      - patient_id
+      - read_at
+      - subject_id
+      - subject_kind
+      - title
+    OverlappingSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+      required:
+      - id
+      - patient
+      - start
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PatchedAccountRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reg_number:
+          type: string
+          maxLength: 20
+        cpf:
+          type: string
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+    PatchedPatientRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        phone:
+          type: string
+          minLength: 1
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        cpf:
+          type: string
+        notes:
+          type: string
+          maxLength: 5000
+        default_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        reminders_enabled:
+          type: boolean
+        recording_consent_date:
+          type: string
+          format: date
+          nullable: true
+        guardian_name:
+          type: string
+          maxLength: 120
+        guardian_phone:
+          type: string
+        guardian_cpf:
+          type: string
+        payer_name:
+          type: string
+          maxLength: 120
+        payer_cpf:
+          type: string
+    PatchedReminderSettingsRequest:
+      type: object
+      properties:
+        personal_note:
+          type: string
+          maxLength: 300
+    PatchedSessionEditRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        includes_following:
+          type: boolean
+    Patient:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        phone:
+          type: string
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        cpf:
+          type: string
+        notes:
+          type: string
+          maxLength: 5000
+        archived:
+          type: boolean
+          readOnly: true
+        default_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        reminders_enabled:
+          type: boolean
+        recording_consent_date:
+          type: string
+          format: date
+          nullable: true
+        guardian_name:
+          type: string
+          maxLength: 120
+        guardian_phone:
+          type: string
+        guardian_cpf:
+          type: string
+        payer_name:
+          type: string
+          maxLength: 120
+        payer_cpf:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - archived
+      - birth_date
+      - cpf
+      - created_at
+      - default_price
+      - email
+      - guardian_cpf
+      - guardian_name
+      - guardian_phone
+      - id
+      - name
+      - notes
+      - payer_cpf
+      - payer_name
+      - phone
+      - recording_consent_date
+      - reminders_enabled
+    PatientRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        phone:
+          type: string
+          minLength: 1
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        cpf:
+          type: string
+        notes:
+          type: string
+          maxLength: 5000
+        default_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        reminders_enabled:
+          type: boolean
+        recording_consent_date:
+          type: string
+          format: date
+          nullable: true
+        guardian_name:
+          type: string
+          maxLength: 120
+        guardian_phone:
+          type: string
+        guardian_cpf:
+          type: string
+        payer_name:
+          type: string
+          maxLength: 120
+        payer_cpf:
+          type: string
+      required:
+      - birth_date
+      - id
+      - name
+      - phone
+    Reminder:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+        session_start:
+          type: string
+          format: date-time
+          readOnly: true
+        message:
+          allOf:
+          - $ref: '#/components/schemas/MessageDelivery'
+          readOnly: true
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reply'
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - message
+      - replies
+      - session
+      - session_start
+    ReminderPreview:
+      type: object
+      properties:
+        text:
+          type: string
+        text_with_note:
+          type: string
+          description: Has {note} where the personal note goes.
+        button_labels:
+          type: array
+          items:
+            type: string
+      required:
+      - button_labels
+      - text
+      - text_with_note
+    ReminderRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+      required:
+      - id
+      - session
+    ReminderSettings:
+      type: object
+      properties:
+        personal_note:
+          type: string
+          maxLength: 300
+        is_whatsapp_available:
+          type: boolean
+          readOnly: true
+        preview:
+          allOf:
+          - $ref: '#/components/schemas/ReminderPreview'
+          readOnly: true
+      required:
+      - is_whatsapp_available
+      - personal_note
+      - preview
+    Reply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - confirm
+          - reschedule
+          - text
+          type: string
+          x-spec-enum-id: 69f4180653c5d6f7
+        text:
+          type: string
+        sent_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - kind
+      - sent_at
+      - text
+    ReplyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - confirm
+          - reschedule
+          - text
+          type: string
+          x-spec-enum-id: 69f4180653c5d6f7
+        text:
+          type: string
+        sent_at:
+          type: string
+          format: date-time
+      required:
+      - kind
+      - sent_at
+    RepriceRequest:
+      type: object
+      properties:
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+      required:
+      - price
+    SchedulePreview:
+      type: object
+      properties:
+        session_count:
+          type: integer
+        last_start:
+          type: string
+          format: date-time
+        overlapping_sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverlappingSession'
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+      required:
+      - holidays
+      - last_start
+      - overlapping_sessions
+      - session_count
+    Series:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null means free of charge.
+        rule:
+          enum:
+          - weekly
+          - biweekly
+          - monthly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        occurrence_count:
+          type: integer
+          maximum: 52
+          minimum: 1
+        skips_holidays:
+          type: boolean
+        renews_automatically:
+          type: boolean
+        session_count:
+          type: integer
+          readOnly: true
+        last_start:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - duration_minutes
+      - end_date
+      - id
+      - last_start
+      - modality
+      - occurrence_count
+      - patient
+      - price
+      - renews_automatically
+      - rule
+      - session_count
+      - skips_holidays
+      - start
+    SeriesRenewalRequest:
+      type: object
+      properties:
+        renews_automatically:
+          type: boolean
+      required:
+      - renews_automatically
+    SeriesRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null means free of charge.
+        rule:
+          enum:
+          - weekly
+          - biweekly
+          - monthly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        occurrence_count:
+          type: integer
+          maximum: 52
+          minimum: 1
+        skips_holidays:
+          type: boolean
+        renews_automatically:
+          type: boolean
+      required:
+      - duration_minutes
+      - id
+      - modality
+      - patient
+      - price
+      - rule
+      - start
+    Session:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null means free of charge.
+        status:
+          enum:
+          - scheduled
+          - confirmed
+          - reschedule_requested
+          - no_answer
+          - done
+          - missed
+          - cancelled
+          type: string
+          x-spec-enum-id: 36095522e0ccba26
+          readOnly: true
+        previous_status:
+          enum:
+          - scheduled
+          - confirmed
+          - reschedule_requested
+          - no_answer
+          - done
+          - missed
+          - cancelled
+          type: string
+          x-spec-enum-id: 36095522e0ccba26
+          readOnly: true
+        series:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        series_position:
+          type: integer
+          readOnly: true
+          nullable: true
+        series_session_count:
+          type: integer
+          readOnly: true
+          nullable: true
+        reminder_state:
+          enum:
+          - pending
+          - sending
+          - unconfirmed
+          - sent
+          - failed
+          - delivered
+          - read
+          - null
+          type: string
+          x-spec-enum-id: 92bccc2877572acd
+          readOnly: true
+          nullable: true
+        reminder_sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - duration_minutes
+      - id
+      - modality
+      - patient
+      - previous_status
+      - price
+      - reminder_sent_at
+      - reminder_state
+      - series
+      - series_position
+      - series_session_count
+      - start
+      - status
+    SessionIdsRequest:
+      type: object
+      properties:
+        session_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 2000
+      required:
+      - session_ids
+    SessionRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null means free of charge.
+      required:
+      - duration_minutes
+      - id
+      - modality
+      - patient
+      - price
+      - start
+    SignInResult:
+      type: object
+      properties:
+        token:
+          type: string
+        account:
+          $ref: '#/components/schemas/Account'
+      required:
+      - account
+      - token
+    StatusChangeRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - confirmed
+          - cancelled
+          - done
+          - missed
+          type: string
+          x-spec-enum-id: c51db5a0ebbbbe19
+        includes_following:
+          type: boolean
+          description: Applies only to a cancellation.
+      required:
+      - status
+    UnreadCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
+    UnresolvedSessions:
+      type: object
+      properties:
+        total_count:
+          type: integer
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+      required:
+      - sessions
+      - total_count
+    UpcomingSummary:
+      type: object
+      properties:
+        patient:
+          type: string
+          format: uuid
+        next_start:
+          type: string
+          format: date-time
+        session_count:
+          type: integer
+      required:
+      - next_start
+      - patient
+      - session_count
+  securitySchemes:
+    tokenAuth:
+      type: apiKey
+      in: header
+      name: Authorization
+      description: Token-based authentication with required prefix "Token"

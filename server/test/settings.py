@@ -1,0 +1,16 @@
+from dev.environment import set_default_variables
+
+set_default_variables(database_suffix="_pytest")
+
+from config.settings import *
+
+ALLOWED_HOSTS = ["testserver", "localhost"]
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+SECURE_SSL_REDIRECT = False
+STATIC_ROOT = None
+
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
+
+WHATSAPP_APP_SECRET = "test-secret"
+MESSAGE_CHANNEL = "test.message_channel.FakeMessageChannel"
