@@ -2,7 +2,9 @@ body {
   margin: 0;
   background: #e1e6ea;
   color: #111316;
-  font: 16px/1.45 system-ui, sans-serif;
+  font:
+    16px/1.45 system-ui,
+    sans-serif;
 }
 
 nav {

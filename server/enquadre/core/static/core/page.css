@@ -70,7 +70,9 @@ body {
   margin: 0;
   background: linear-gradient(var(--glow), var(--background)) top / 100% 300px no-repeat var(--background);
   color: var(--text);
-  font: 16px/23px 'DM Sans', sans-serif;
+  font:
+    16px/23px 'DM Sans',
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -88,7 +90,9 @@ h1 {
 }
 
 h1 em {
-  font: italic 400 1.12em/1 'Instrument Serif', serif;
+  font:
+    italic 400 1.12em/1 'Instrument Serif',
+    serif;
 }
 
 h2 {

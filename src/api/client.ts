@@ -1,0 +1,49 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { Network } from '@/services/network';
+
+import { type AccessFailure, getAccessFailure, HttpError, NetworkError } from './errors';
+import type { components, paths } from './schema';
+
+export type Schemas = components['schemas'];
+/** Each call rejects with `HttpError` or `NetworkError` unless the status is 2xx. */
+export type ApiClient = Client<paths>;
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+type Authorization = { token: string; onAccessFailure: (failure: AccessFailure) => void };
+
+async function fetchWithTimeout(network: Network, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await network.fetch(request, { signal: controller.signal });
+  } catch (cause) {
+    throw new NetworkError(`${request.method} request got no response`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createApiClient(network: Network, authorization?: Authorization): ApiClient {
+  return createClient<paths>({
+    baseUrl: network.apiUrl,
+    headers: authorization && { Authorization: `Token ${authorization.token}` },
+    async fetch(request) {
+      const response = await fetchWithTimeout(network, request);
+      if (response.ok) {
+        return response;
+      }
+      const error = new HttpError(response.status, await response.json().catch(() => undefined));
+      const accessFailure = getAccessFailure(error);
+      if (accessFailure) {
+        authorization?.onAccessFailure(accessFailure);
+      }
+      throw error;
+    },
+  });
+}
+
+export async function readBody<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+  return (await call).data as Data;
+}

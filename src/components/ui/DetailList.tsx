@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Row } from './Stack';
+import { Typography } from './Typography';
+
+export type Detail = { label: string; value: string | null | undefined };
+
+/** Labels with their values, for a card. A detail without a value is left out, and a long value takes its own line. */
+export function DetailList({ details }: { details: Detail[] }): ReactNode {
+  return details
+    .filter(({ value }) => value)
+    .map(({ label, value }) => (
+      <Row key={label} wraps gap="xs" justify="space-between">
+        <Typography variant="secondary">{label}</Typography>
+        <Typography selectable>{value}</Typography>
+      </Row>
+    ));
+}

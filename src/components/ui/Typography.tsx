@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type Palette, TEXT_VARIANTS, type TextVariant, type Tone, usePalette } from '@/theme';
+
+export type ForegroundColor = 'text' | 'textSecondary' | 'accentText' | 'onPrimary' | Tone;
+
+type TypographyProps = TextProps & { variant?: TextVariant; color?: ForegroundColor; isCentered?: boolean };
+
+export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
+  return color in palette.tones
+    ? palette.tones[color as Tone].text
+    : palette[color as Exclude<ForegroundColor, Tone>];
+}
+
+export function Typography({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  ...textProps
+}: TypographyProps): ReactNode {
+  const defaultColor = variant === 'secondary' || variant === 'label' ? 'textSecondary' : 'text';
+  const textColor = getForegroundColor(usePalette(), color ?? defaultColor);
+  return (
+    <Text
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: textColor, flexShrink: 1 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Patient } from '@/features/patients/queries';
+
+export function RiskFlagBanner(_props: { patient: Patient }): ReactNode {
+  return null;
+}

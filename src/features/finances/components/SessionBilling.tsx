@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Session } from '@/features/scheduling/queries';
+
+export function SessionBilling(_props: { session: Session }): ReactNode {
+  return null;
+}

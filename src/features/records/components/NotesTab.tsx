@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { Patient } from '@/features/patients/queries';
+
+export function NotesTab(_props: { patient: Patient }): ReactNode {
+  return null;
+}

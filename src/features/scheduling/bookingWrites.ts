@@ -1,0 +1,112 @@
+import type { Schemas } from '@/api/client';
+import { i18next } from '@/i18n';
+import { updateQuery, type WriteDefinition } from '@/sync/definitions';
+
+import { seriesQuery, type Session } from './queries';
+import { describeSessionFields } from './sessionDescriptions';
+import {
+  buildPendingSession,
+  insertCachedSession,
+  insertUpcomingSummary,
+  updateCachedSessions,
+} from './sessionUpdates';
+
+export const createSessionWrite: WriteDefinition<Schemas['SessionRequest']> = {
+  kind: 'session.create',
+  resources: ['sessions'],
+  send: (api, body) => api.POST('/sessions', { body }),
+  getRowIds: ({ id }) => [id],
+  getCreatedId: ({ id }) => id,
+  getOptimisticUpdates(request, context) {
+    const session = buildPendingSession(request);
+    return [...insertCachedSession(session, context), insertUpcomingSummary(session)];
+  },
+  describeInput: (request, { getPatientName, timeZone }) => ({
+    title: i18next.t('scheduling:writes.createSession', { name: getPatientName(request.patient) }),
+    details: describeSessionFields(request, timeZone),
+  }),
+  getEditRoute: (_, refusedItemId) => ({ name: 'NewSession', params: { refusedItemId } }),
+};
+
+/** The server expands a series, so a pending one shows as its first session, which has the series' id. */
+export const createSeriesWrite: WriteDefinition<{ series: Schemas['SeriesRequest']; sessionCount: number }> =
+  {
+    kind: 'series.create',
+    resources: ['sessions', 'series'],
+    send: (api, { series }) => api.POST('/series', { body: series }),
+    getRowIds: ({ series }) => [series.id],
+    getCreatedId: ({ series }) => series.id,
+    getOptimisticUpdates({ series, sessionCount }, context) {
+      const session = {
+        ...buildPendingSession(series),
+        series: series.id,
+        series_position: 1,
+        series_session_count: sessionCount,
+      };
+      return [...insertCachedSession(session, context), insertUpcomingSummary(session)];
+    },
+    describeInput: ({ series, sessionCount }, { getPatientName, timeZone }) => ({
+      title: i18next.t('scheduling:writes.createSeries', {
+        name: getPatientName(series.patient),
+        count: sessionCount,
+      }),
+      details: [
+        ...describeSessionFields(series, timeZone),
+        { label: i18next.t('scheduling:fields.rule'), value: i18next.t(`scheduling:rules.${series.rule}`) },
+      ],
+    }),
+    getEditRoute: (_, refusedItemId) => ({ name: 'NewSession', params: { refusedItemId } }),
+  };
+
+type SessionEdit = { session: Session; changes: Schemas['PatchedSessionEditRequest'] };
+
+export const editSessionWrite: WriteDefinition<SessionEdit> = {
+  kind: 'session.edit',
+  resources: ['sessions', 'series', 'reminders'],
+  send: (api, { session, changes }) =>
+    api.PATCH('/sessions/{id}', { params: { path: { id: session.id } }, body: changes }),
+  getRowIds: ({ session }) => [session.id],
+  getOptimisticUpdates({ session, changes }, context) {
+    const newValues: Partial<Session> = changes.start
+      ? { ...changes, status: 'scheduled', reminder_state: null }
+      : changes;
+    return [
+      ...insertCachedSession({ ...session, ...newValues }, context),
+      ...updateCachedSessions((cachedSession) =>
+        cachedSession.id === session.id ? { ...cachedSession, ...newValues } : cachedSession,
+      ),
+    ];
+  },
+  describeInput: ({ session, changes }, { getPatientName, timeZone }) => ({
+    title: i18next.t('scheduling:writes.editSession', { name: getPatientName(session.patient) }),
+    details: describeSessionFields({ start: session.start, ...changes }, timeZone),
+  }),
+  getEditRoute: ({ session }, refusedItemId) => ({
+    name: 'EditSession',
+    params: { sessionId: session.id, refusedItemId },
+  }),
+};
+
+export const setRenewalWrite: WriteDefinition<{
+  seriesId: string;
+  patientId: string;
+  renewsAutomatically: boolean;
+}> = {
+  kind: 'series.setRenewal',
+  resources: ['sessions', 'series'],
+  send: (api, { seriesId, renewsAutomatically }) =>
+    api.POST('/series/{id}/renewal', {
+      params: { path: { id: seriesId } },
+      body: { renews_automatically: renewsAutomatically },
+    }),
+  getRowIds: () => [],
+  getOptimisticUpdates: ({ seriesId, renewsAutomatically }) => [
+    updateQuery(seriesQuery, (series) =>
+      series.id === seriesId ? { ...series, renews_automatically: renewsAutomatically } : series,
+    ),
+  ],
+  describeInput: ({ patientId }, { getPatientName }) => ({
+    title: i18next.t('scheduling:writes.setRenewal', { name: getPatientName(patientId) }),
+    details: [],
+  }),
+};

@@ -1,0 +1,6 @@
+export type AccountDataRoutes = {
+  AccountDeletion: undefined;
+  AccountExport: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
+};

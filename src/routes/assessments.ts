@@ -1,0 +1,1 @@
+export type AssessmentRoutes = { AssessmentResult: { resultId: string } };

@@ -1,0 +1,1 @@
+export type CertificateRoutes = { Certificate: undefined };

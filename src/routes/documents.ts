@@ -1,0 +1,1 @@
+export type DocumentRoutes = { Documents: undefined; DocumentDetail: { documentId: string } };

@@ -1,0 +1,5 @@
+export type InvoiceRoutes = {
+  Invoices: undefined;
+  InvoiceDetail: { invoiceId: string };
+  TaxSettings: undefined;
+};

@@ -1,0 +1,1 @@
+export type RecordingRoutes = { SummaryReview: { recordingId: string } };

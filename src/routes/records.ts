@@ -1,0 +1,1 @@
+export type RecordRoutes = { NoteDetail: { noteId: string } };

@@ -1,0 +1,1 @@
+export type SettingsRoutes = { Profile: { refusedItemId?: string } | undefined };

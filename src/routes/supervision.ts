@@ -1,0 +1,1 @@
+export type SupervisionRoutes = { SupervisionCase: { caseId: string } };

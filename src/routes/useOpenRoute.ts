@@ -1,0 +1,8 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { RouteTarget } from '.';
+
+export function useOpenRoute(): (target: RouteTarget) => void {
+  const navigation = useNavigation();
+  return ({ name, params }) => navigation.dispatch(CommonActions.navigate(name, params));
+}

@@ -1,0 +1,14 @@
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+export type ScreenPrivacy = { hideFromAppSwitcher(): Promise<void> };
+
+const MAX_BLUR_INTENSITY = 1;
+
+export const deviceScreenPrivacy: ScreenPrivacy = {
+  // Android hides the preview only through FLAG_SECURE, which also blocks screenshots.
+  hideFromAppSwitcher: () =>
+    Platform.OS === 'ios'
+      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : preventScreenCaptureAsync(),
+};
