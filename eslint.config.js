@@ -13,7 +13,13 @@ const LAYERS = [
   ['sync'],
   ['components'],
   ['features/accounts', 'features/patients'],
-  ['features/notifications', 'features/scheduling', 'features/certificates', 'features/patient-import'],
+  [
+    'features/notifications',
+    'features/scheduling',
+    'features/certificates',
+    'features/patient-import',
+    'features/patient-links',
+  ],
   [
     'features/offline',
     'features/reminders',
@@ -40,7 +46,7 @@ const layerZones = LAYERS.flatMap((layer, index) =>
 );
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'server/.venv', 'server/var', 'src/api/schema.d.ts']),
+  globalIgnores(['**/dist', '**/.expo', 'server/.venv', 'server/var', 'test-results', 'src/api/schema.d.ts']),
   expoConfig,
   {
     rules: {
@@ -72,6 +78,8 @@ module.exports = defineConfig([
         'error',
         { checksVoidReturn: { attributes: false, properties: false } },
       ],
+      // expo-crypto's key factories are declared to return the base class of the type that its functions take.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       'import/no-restricted-paths': [

@@ -1,11 +1,11 @@
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Services } from '@/services/Services';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '@/App';
-import { createDeviceServices } from '@/services/deviceServices';
-import type { Services } from '@/services/Services';
 
 import { browserStandIns } from './browser/standIns';
 

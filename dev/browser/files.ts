@@ -1,7 +1,7 @@
-import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FilePicker } from '@/services/filePicker';
 import type { SharedFile, Sharing } from '@/services/sharing';
+import { getDocumentAsync } from 'expo-document-picker';
 
 function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const anchor = document.createElement('a');

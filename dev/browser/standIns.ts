@@ -1,3 +1,7 @@
+import './preview.css';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Services } from '@/services/Services';
 
 import { browserDateTimePicker } from './dateTimePicker';
@@ -21,8 +25,8 @@ export const browserStandIns: Partial<Services> = {
       ),
   },
   secureStorage: {
-    getItem: (key) => Promise.resolve(localStorage.getItem(`secure.${key}`)),
-    setItem: (key, value) => Promise.resolve(localStorage.setItem(`secure.${key}`, value)),
-    removeItem: (key) => Promise.resolve(localStorage.removeItem(`secure.${key}`)),
+    getItem: (key) => AsyncStorage.getItem(`secure.${key}`),
+    setItem: (key, value) => AsyncStorage.setItem(`secure.${key}`, value),
+    removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
   },
 };

@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { Network } from '@/services/network';
+import type { SharedFile } from '@/services/sharing';
 
 import { type AccessFailure, getAccessFailure, HttpError, NetworkError } from './errors';
 import type { components, paths } from './schema';
@@ -46,4 +47,14 @@ export function createApiClient(network: Network, authorization?: Authorization)
 
 export async function readBody<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   return (await call).data as Data;
+}
+
+/** `call` must be made with `parseAs: 'arrayBuffer'`. */
+export async function readFile(
+  call: Promise<{ data?: ArrayBuffer; response: Response }>,
+  name: string,
+): Promise<SharedFile> {
+  const { data, response } = await call;
+  const [mimeType = ''] = (response.headers.get('Content-Type') ?? '').split(';');
+  return { name, mimeType, content: data as ArrayBuffer };
 }

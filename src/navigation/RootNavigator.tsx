@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
@@ -22,19 +23,21 @@ export function RootNavigator(): ReactNode {
       {authState.status === 'signedOut' && <SignedOutNavigator />}
       {authState.status === 'signedIn' && (
         <SyncClientContext value={authState.client}>
-          <AppLockProvider startsLocked={authState.isRestored}>
-            <AccountProvider>
-              <ToastProvider>
-                <OverlayProvider>
-                  <RecordingProvider>
-                    <SignedInNavigator />
-                  </RecordingProvider>
-                  <OfflineCache />
-                  <AppLockOffer />
-                </OverlayProvider>
-              </ToastProvider>
-            </AccountProvider>
-          </AppLockProvider>
+          <QueryClientProvider client={authState.client.queryClient}>
+            <AppLockProvider startsLocked={authState.isRestored}>
+              <AccountProvider>
+                <ToastProvider>
+                  <OverlayProvider>
+                    <RecordingProvider>
+                      <SignedInNavigator />
+                    </RecordingProvider>
+                    <OfflineCache />
+                    <AppLockOffer />
+                  </OverlayProvider>
+                </ToastProvider>
+              </AccountProvider>
+            </AppLockProvider>
+          </QueryClientProvider>
         </SyncClientContext>
       )}
     </ThemeProvider>

@@ -40,7 +40,5 @@ CONTENT_SECURITY_POLICY = {
 
 CSRF_COOKIE_SECURE = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
-# Link pages carry a secret in their URL.
-SECURE_REFERRER_POLICY = "no-referrer"
 SECURE_SSL_REDIRECT = True
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if env.int("PROXY_COUNT", default=0) else None

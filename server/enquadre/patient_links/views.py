@@ -5,6 +5,7 @@ from typing import Any, ClassVar
 from django import forms
 from django.db import transaction
 from django.http import HttpRequest, HttpResponse, QueryDict
+from django.http.response import HttpResponseBase
 from django.shortcuts import render
 from django.utils import timezone, translation
 from django.utils.decorators import method_decorator
@@ -38,6 +39,12 @@ class PatientLinkView(View, ABC):
 
     def get_context(self, link: PatientLink, form: forms.Form) -> dict[str, Any]:
         return {"account": link.account, "patient": link.patient, "form": form}
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        response = super().dispatch(request, *args, **kwargs)
+        # It is not the site's default: browsers then send "Origin: null", which fails the CSRF check.
+        response["Referrer-Policy"] = "no-referrer"
+        return response
 
     def get(self, request: HttpRequest, token: str) -> HttpResponse:
         return self._respond(token, data=None)

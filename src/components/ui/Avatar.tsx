@@ -32,7 +32,10 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, size = DEFAULT_SIZE }: { name: string; size?: number }): ReactNode {
-  const tone = AVATAR_TONES[(name.length + name.charCodeAt(0)) % AVATAR_TONES.length] ?? 'neutral';
+  const tone =
+    AVATAR_TONES[
+      Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0) % AVATAR_TONES.length
+    ] ?? 'neutral';
   return (
     <ToneCircle tone={tone} size={size}>
       <Typography variant="rowTitle" color={tone} allowFontScaling={false} style={{ fontSize: size * 0.36 }}>

@@ -28,6 +28,7 @@ export function SplitTitle({
   const [sansPart, serifPart] = typeof text === 'string' ? text.split('|') : text;
   const serifStyle = {
     fontFamily: FONT_FAMILY.serifItalic,
+    letterSpacing: -0.2,
     fontSize: TEXT_VARIANTS[variant].fontSize * SERIF_SCALE,
   };
   return (
