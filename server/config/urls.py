@@ -1,5 +1,7 @@
 from django.urls import include, path
 
+from enquadre.accounts.admin import operator_site
+
 urlpatterns = [
     path("", include("enquadre.accounts.urls")),
     path("", include("enquadre.patients.urls")),
@@ -18,4 +20,6 @@ urlpatterns = [
     path("", include("enquadre.calendar_sync.urls")),
     path("", include("enquadre.history.urls")),
     path("", include("enquadre.account_data.urls")),
+    path("password/", include("enquadre.accounts.passwords.urls")),
+    path("admin/", operator_site.urls),
 ]

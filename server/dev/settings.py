@@ -13,6 +13,7 @@ from dev.whatsapp.settings import *
 DEBUG = True
 ALLOWED_HOSTS = ["*"]
 CSRF_COOKIE_SECURE = False
+SESSION_COOKIE_SECURE = False
 SECURE_HSTS_SECONDS = 0
 SECURE_SSL_REDIRECT = False
 

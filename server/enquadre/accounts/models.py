@@ -4,6 +4,7 @@ from typing import ClassVar
 from zoneinfo import ZoneInfo
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.hashers import make_password
 from django.db import models
 from django.db.models.functions import Lower
 from django.utils import timezone
@@ -14,6 +15,16 @@ from enquadre.core.encryption import EncryptedTextField
 class AccountManager(BaseUserManager["Account"]):
     def get_by_natural_key(self, username: str | None) -> "Account":
         return self.get(owner_email=str(username).lower())
+
+    def create_superuser(self, owner_email: str, name: str, password: str | None = None) -> "Account":
+        """Create an operator for `manage.py createsuperuser`. It has no subscription, so no app access."""
+        return self.create(
+            owner_email=owner_email.lower(),
+            name=name,
+            password=make_password(password),
+            is_staff=True,
+            subscription_active=False,
+        )
 
 
 class Account(AbstractBaseUser):
@@ -40,11 +51,14 @@ class Account(AbstractBaseUser):
     language = models.CharField(max_length=5, choices=Language, default=Language.PORTUGUESE)
     deletion_requested_at = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
+    # An operator, who can sign in to the admin. Django requires the name.
+    is_staff = models.BooleanField(default=False)
 
     objects: ClassVar[AccountManager] = AccountManager()
 
     USERNAME_FIELD = "owner_email"
     EMAIL_FIELD = "owner_email"
+    REQUIRED_FIELDS = ["name"]
 
     class Meta:
         constraints = [
@@ -65,6 +79,12 @@ class Account(AbstractBaseUser):
 
     def get_day_start(self, day: date) -> datetime:
         return datetime.combine(day, time.min, self.tzinfo)
+
+    def has_perm(self, perm: str, obj: object = None) -> bool:
+        return self.is_staff
+
+    def has_module_perms(self, app_label: str) -> bool:
+        return self.is_staff
 
 
 class DeviceToken(models.Model):

@@ -49,6 +49,7 @@ class Migration(migrations.Migration):
                 ),
                 ("deletion_requested_at", models.DateTimeField(blank=True, null=True)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now, editable=False)),
+                ("is_staff", models.BooleanField(default=False)),
             ],
             options={
                 "constraints": [

@@ -1,0 +1,3 @@
+from django.contrib import admin
+
+operator_site = admin.AdminSite()
