@@ -51,6 +51,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /anamneses:
+    get:
+      operationId: anamneses_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - anamneses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnamnesisList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/sign-in:
     post:
       operationId: auth_sign_in_create
@@ -948,6 +975,74 @@ components:
       - plan
       - reg_number
       - time_zone
+    Anamnesis:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - adult
+          - child
+          type: string
+          x-spec-enum-id: c26bb8c1eef08b41
+          readOnly: true
+        link:
+          allOf:
+          - $ref: '#/components/schemas/PatientLink'
+          readOnly: true
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnamnesisSection'
+          readOnly: true
+          nullable: true
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Only in the response that issued the link.
+      required:
+      - id
+      - kind
+      - link
+      - patient
+      - sections
+      - url
+    AnamnesisAnswer:
+      type: object
+      properties:
+        name:
+          type: string
+        question:
+          type: string
+        answer:
+          type: string
+        indicates_risk:
+          type: boolean
+      required:
+      - answer
+      - indicates_risk
+      - name
+      - question
+    AnamnesisSection:
+      type: object
+      properties:
+        title:
+          type: string
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnamnesisAnswer'
+      required:
+      - answers
+      - title
     ArchiveRequest:
       type: object
       properties:
@@ -1149,6 +1244,19 @@ components:
       - id
       - patient
       - start
+    PaginatedAnamnesisList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Anamnesis'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -1344,6 +1452,40 @@ components:
       - phone
       - recording_consent_date
       - reminders_enabled
+    PatientLink:
+      type: object
+      properties:
+        state:
+          enum:
+          - open
+          - used
+          - expired
+          - revoked
+          type: string
+          x-spec-enum-id: f7e569185ac0ab9b
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+        used_at:
+          type: string
+          format: date-time
+          nullable: true
+        message:
+          allOf:
+          - $ref: '#/components/schemas/MessageDelivery'
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - expires_at
+      - message
+      - state
+      - used_at
     PatientRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from enquadre.records.anamnesis.views import AnamnesisViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("anamneses", AnamnesisViewSet, basename="anamneses")
+
+urlpatterns = router.urls

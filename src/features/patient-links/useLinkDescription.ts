@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { useAccountCalendar } from '@/sync/useAccount';
+import type { Tone } from '@/theme';
+import { capitalizeText, joinDetails } from '@/utils/text';
+import { useCurrentTime } from '@/utils/useCurrentTime';
+
+import type { PatientLink } from './queries';
+
+/** `label`, `icon` and `tone` are the props of a `Chip`. */
+export type LinkDescription = { label: string; icon: IconName; tone: Tone; detail: string };
+
+export function useLinkDescription(link: PatientLink): LinkDescription {
+  const { t } = useTranslation(['records', 'common']);
+  const { currentDate, toLocal, formatInstant } = useAccountCalendar();
+  const currentTime = useCurrentTime();
+  const { message } = link;
+
+  if (link.used_at) {
+    return {
+      label: t('links.used'),
+      icon: 'checkmark',
+      tone: 'success',
+      detail: formatInstant(link.used_at),
+    };
+  }
+  if (link.state === 'revoked') {
+    return { label: t('links.revoked'), icon: 'close', tone: 'neutral', detail: t('links.revokedDetail') };
+  }
+  if (link.state === 'expired' || Date.parse(link.expires_at) <= currentTime) {
+    const detail = formatInstant(link.expires_at);
+    return { label: t('links.expired'), icon: 'hourglass-outline', tone: 'warning', detail };
+  }
+  if (message?.state === 'failed' || message?.state === 'unconfirmed') {
+    return {
+      label: t(`common:delivery.states.${message.state}`),
+      icon: 'alert-circle-outline',
+      tone: 'danger',
+      detail: capitalizeText(t(`common:delivery.failureReasons.${message.failure_reason || 'unconfirmed'}`)),
+    };
+  }
+  const dayCount = dayjs(toLocal(link.expires_at).date).diff(currentDate, 'day');
+  const delivery = message ? t(`common:delivery.states.${message.state}`) : t('links.shared');
+  const detail = joinDetails(delivery, t('links.expiresIn', { count: dayCount }));
+  return { label: t('links.open'), icon: 'time-outline', tone: 'info', detail };
+}
