@@ -1,0 +1,137 @@
+from django.db import models
+
+from enquadre.core.encryption import EncryptedTextField
+from enquadre.core.models import AccountOwnedModel
+from enquadre.finances.choices import (
+    Category,
+    DeliveryOutcome,
+    EntryStatus,
+    EntryType,
+    PaymentMethod,
+    PixKeyType,
+)
+from enquadre.patients.models import Patient
+from enquadre.scheduling.models import Session
+
+OPEN_PACKAGE_CONDITION = models.Q(closed_date__isnull=True, used_session_count__lt=models.F("session_count"))
+
+
+class FinanceSettings(AccountOwnedModel):
+    pix_key_type = models.CharField(max_length=10, choices=PixKeyType, default=PixKeyType.CPF)
+    pix_key = EncryptedTextField(blank=True, max_length=77)
+    pix_city = models.CharField(max_length=60, blank=True)
+    accountant_email = models.EmailField(blank=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["account"], name="one_finance_settings_per_account")]
+
+
+class Package(AccountOwnedModel):
+    patient = models.ForeignKey(Patient, on_delete=models.CASCADE)
+    session_count = models.PositiveSmallIntegerField()
+    # Includes the sessions used before the package was entered, which have no PackageUse.
+    used_session_count = models.PositiveSmallIntegerField(default=0)
+    total_amount = models.DecimalField(max_digits=10, decimal_places=2)
+    installment_count = models.PositiveSmallIntegerField()
+    first_due_date = models.DateField()
+    method = models.CharField(max_length=10, choices=PaymentMethod, default=PaymentMethod.PIX)
+    # Set only when the package is closed early.
+    closed_date = models.DateField(null=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(used_session_count__lte=models.F("session_count")),
+                name="package_use_within_session_count",
+            )
+        ]
+        indexes = [
+            models.Index(
+                fields=["account", "patient"], condition=OPEN_PACKAGE_CONDITION, name="package_open"
+            ),
+            models.Index(fields=["account", "created_at"], name="package_history"),
+        ]
+
+    @property
+    def is_open(self) -> bool:
+        return self.closed_date is None and self.used_session_count < self.session_count
+
+
+class PackageUse(AccountOwnedModel):
+    package = models.ForeignKey(Package, on_delete=models.CASCADE, related_name="uses")
+    session = models.OneToOneField(Session, on_delete=models.CASCADE, related_name="package_use")
+
+
+class Payment(AccountOwnedModel):
+    """One transfer of money. Its entries have one type and one patient, and their sum is its amount."""
+
+    patient = models.ForeignKey(Patient, on_delete=models.SET_NULL, null=True, db_index=False)
+    date = models.DateField()
+    method = models.CharField(max_length=10, choices=PaymentMethod)
+    # True while the payment has an active fiscal document of that kind. Set under the payment's row lock.
+    has_nfse = models.BooleanField(default=False)
+    has_health_receipt = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["account", "date"], name="payment_month"),
+            models.Index(fields=["patient", "date"], name="payment_patient"),
+            models.Index(
+                fields=["account", "-date"], condition=models.Q(has_nfse=False), name="payment_without_nfse"
+            ),
+            models.Index(
+                fields=["account", "-date"],
+                condition=models.Q(has_health_receipt=False),
+                name="payment_without_receipt",
+            ),
+        ]
+
+    @property
+    def is_locked(self) -> bool:
+        return self.has_nfse or self.has_health_receipt
+
+
+class FinanceEntry(AccountOwnedModel):
+    """Income or an expense. It outlives its patient, since settled amounts are tax records."""
+
+    type = models.CharField(max_length=10, choices=EntryType)
+    amount = models.DecimalField(max_digits=10, decimal_places=2)
+    due_date = models.DateField()
+    category = models.CharField(max_length=20, choices=Category)
+    description = EncryptedTextField(blank=True, max_length=120)
+    # The expected method. Once the entry is settled, the payment's method applies.
+    method = models.CharField(max_length=10, choices=PaymentMethod, default=PaymentMethod.PIX)
+    patient = models.ForeignKey(Patient, on_delete=models.SET_NULL, null=True, blank=True)
+    session = models.OneToOneField(
+        Session, on_delete=models.SET_NULL, null=True, related_name="finance_entry"
+    )
+    # True when the session was charged while still open, so reopening it keeps the entry.
+    is_advance_charge = models.BooleanField(default=False)
+    package = models.ForeignKey(Package, on_delete=models.SET_NULL, null=True, related_name="entries")
+    # Null for the balance of a package that was closed early.
+    installment_number = models.PositiveSmallIntegerField(null=True)
+    # Null while the entry is pending.
+    payment = models.ForeignKey(Payment, on_delete=models.RESTRICT, null=True, related_name="entries")
+
+    class Meta:
+        constraints = [models.CheckConstraint(condition=models.Q(amount__gt=0), name="entry_amount_positive")]
+        indexes = [
+            models.Index(
+                fields=["account", "due_date"], condition=models.Q(payment__isnull=True), name="entry_pending"
+            )
+        ]
+
+    @property
+    def status(self) -> EntryStatus:
+        if self.payment_id is None:
+            return EntryStatus.PENDING
+        return EntryStatus.RECEIVED if self.type == EntryType.INCOME else EntryStatus.PAID
+
+
+class ReportDelivery(AccountOwnedModel):
+    """One attempt to e-mail a monthly report to the accountant."""
+
+    # The first day of the reported month.
+    month = models.DateField()
+    recipient = models.EmailField()
+    outcome = models.CharField(max_length=20, choices=DeliveryOutcome)
