@@ -5,8 +5,9 @@ from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 
 from enquadre.accounts.models import Account
-from enquadre.agenda.serializers.fields import MAX_YEAR, MIN_YEAR, validate_active_patient, validate_year
+from enquadre.agenda.serializers.fields import validate_active_patient
 from enquadre.core.serializers import AccountOwnedSerializer, MoneyField
+from enquadre.core.validators import MAX_YEAR, MIN_YEAR, validate_year
 from enquadre.scheduling.models import (
     MAX_DURATION_MINUTES,
     MIN_DURATION_MINUTES,

@@ -3,8 +3,9 @@ from typing import Any
 from django.db.models import F, QuerySet
 from rest_framework import serializers
 
-from enquadre.agenda.serializers.fields import validate_active_patient, validate_year
+from enquadre.agenda.serializers.fields import validate_active_patient
 from enquadre.core.serializers import AccountOwnedSerializer, MoneyField
+from enquadre.core.validators import validate_year
 from enquadre.messaging.models import MessageState
 from enquadre.scheduling.models import Session
 from enquadre.scheduling.statuses import CLOSED_STATUSES, SessionStatus
