@@ -7,11 +7,16 @@ from enquadre.patients.models import Patient
 
 
 class LinkPurpose(models.TextChoices):
-    """Each value is also the resource that is invalidated when such a link changes."""
-
     ANAMNESIS = "anamneses"
     ASSESSMENT = "assessments"
     DOCUMENT = "documents"
+    # Downloads a signed document. It is never consumed.
+    DOCUMENT_PDF = "document_pdf"
+
+    @property
+    def resource(self) -> str:
+        """The resource that is invalidated when such a link changes."""
+        return LinkPurpose.DOCUMENT.value if self == LinkPurpose.DOCUMENT_PDF else self.value
 
 
 class LinkState(models.TextChoices):

@@ -21,7 +21,12 @@ from enquadre.patients.models import Patient
 LINK_LIFETIME = timedelta(days=7)
 
 # A link is /p/<prefix>-<token>. The prefix selects the page without telling a bystander what it is for.
-PATH_PREFIXES = {LinkPurpose.ANAMNESIS: "a", LinkPurpose.ASSESSMENT: "q", LinkPurpose.DOCUMENT: "d"}
+PATH_PREFIXES = {
+    LinkPurpose.ANAMNESIS: "a",
+    LinkPurpose.ASSESSMENT: "q",
+    LinkPurpose.DOCUMENT: "d",
+    LinkPurpose.DOCUMENT_PDF: "f",
+}
 
 FORM_LINK_TEMPLATE = MessageTemplate(
     name="form_link",
@@ -37,6 +42,19 @@ DOCUMENT_LINK_TEMPLATE = MessageTemplate(
         "The link is personal and is valid for 7 days."
     ),
 )
+DOCUMENT_PDF_LINK_TEMPLATE = MessageTemplate(
+    name="document_pdf_link",
+    body=gettext_lazy(
+        "Hello! {{1}} has sent your copy of the signed document about the appointments of {{2}}. "
+        "Download and keep it: the link is personal and is valid for 7 days."
+    ),
+)
+MESSAGE_TEMPLATES = {
+    LinkPurpose.ANAMNESIS: FORM_LINK_TEMPLATE,
+    LinkPurpose.ASSESSMENT: FORM_LINK_TEMPLATE,
+    LinkPurpose.DOCUMENT: DOCUMENT_LINK_TEMPLATE,
+    LinkPurpose.DOCUMENT_PDF: DOCUMENT_PDF_LINK_TEMPLATE,
+}
 
 
 @dataclass(frozen=True)
@@ -67,8 +85,7 @@ def issue_link(*, patient: Patient, purpose: LinkPurpose, sends_on_whatsapp: boo
     )
     if sends_on_whatsapp:
         require_message_channel()
-        template = DOCUMENT_LINK_TEMPLATE if purpose == LinkPurpose.DOCUMENT else FORM_LINK_TEMPLATE
-        content = template.build_content(
+        content = MESSAGE_TEMPLATES[purpose].build_content(
             [get_active_account().name, patient.first_name],
             [{"kind": "url", "label": _("Open link"), "value": path_segment}],
         )
@@ -77,10 +94,10 @@ def issue_link(*, patient: Patient, purpose: LinkPurpose, sends_on_whatsapp: boo
             content=content,
             patient_id=patient.id,
             expires_at=link.expires_at,
-            resources=[purpose],
+            resources=[purpose.resource],
         )
     link.save()
-    broadcast_invalidation(purpose.value)
+    broadcast_invalidation(purpose.resource)
     return IssuedLink(link=link, url=f"{settings.PUBLIC_URL}/p/{path_segment}")
 
 
@@ -94,4 +111,4 @@ def revoke_links(links: QuerySet[PatientLink]) -> None:
         link.save(update_fields=["revoked_at"])
         if link.message_id:
             delete_unsent_message(link.message_id)
-        broadcast_invalidation(link.purpose)
+        broadcast_invalidation(LinkPurpose(link.purpose).resource)

@@ -23,10 +23,42 @@ from enquadre.patient_links.models import LinkPurpose, LinkState, PatientLink
 
 # The secret in the URL is the only credential, so a cross-site request has no cookie to abuse.
 @method_decorator([csrf_exempt, never_cache], name="dispatch")
-class PatientLinkView(View, ABC):
-    """A form behind a one-use link. Only a valid submission consumes the link: chat previews open it too."""
+class OpenLinkView(View, ABC):
+    """A page behind a link. A link that is unknown or no longer open gets a notice instead."""
 
     purpose: ClassVar[LinkPurpose]
+
+    @abstractmethod
+    def respond_to_open_link(self, link: PatientLink) -> HttpResponse:
+        """It runs in the scope of the link's account, with the link's row locked."""
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        response = super().dispatch(request, *args, **kwargs)
+        # It is not the site's default: browsers then send "Origin: null", which fails the CSRF check.
+        response["Referrer-Policy"] = "no-referrer"
+        return response
+
+    def get(self, request: HttpRequest, token: str) -> HttpResponse:
+        return self.respond_to_token(token)
+
+    @transaction.atomic
+    def respond_to_token(self, token: str) -> HttpResponse:
+        links = PatientLink.unscoped.filter(purpose=self.purpose, token_digest=compute_sha256(token))
+        link = links.select_for_update(no_key=True).first()
+        if link is None:
+            with translation.override(Account.Language.PORTUGUESE):
+                return render(self.request, "patient_links/unknown.html", status=HTTPStatus.NOT_FOUND)
+
+        with activate_account_scope(link.account):
+            state = link.state if is_account_operating(link.account) else LinkState.REVOKED
+            if state != LinkState.OPEN:
+                return render(self.request, f"patient_links/{state}.html", status=HTTPStatus.GONE)
+            return self.respond_to_open_link(link)
+
+
+class PatientLinkView(OpenLinkView):
+    """A form behind a one-use link. Only a valid submission consumes the link: chat previews open it too."""
+
     form_template_name: ClassVar[str]
     submitted_template_name: ClassVar[str]
 
@@ -40,40 +72,17 @@ class PatientLinkView(View, ABC):
     def get_context(self, link: PatientLink, form: forms.Form) -> dict[str, Any]:
         return {"account": link.account, "patient": link.patient, "form": form}
 
-    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
-        response = super().dispatch(request, *args, **kwargs)
-        # It is not the site's default: browsers then send "Origin: null", which fails the CSRF check.
-        response["Referrer-Policy"] = "no-referrer"
-        return response
-
-    def get(self, request: HttpRequest, token: str) -> HttpResponse:
-        return self._respond(token, data=None)
-
     def post(self, request: HttpRequest, token: str) -> HttpResponse:
-        return self._respond(token, data=request.POST)
+        return self.respond_to_token(token)
 
-    @transaction.atomic
-    def _respond(self, token: str, *, data: QueryDict | None) -> HttpResponse:
-        links = PatientLink.unscoped.filter(purpose=self.purpose, token_digest=compute_sha256(token))
-        link = links.select_for_update(no_key=True).first()
-        if link is None:
-            with translation.override(Account.Language.PORTUGUESE):
-                return render(self.request, "patient_links/unknown.html", status=HTTPStatus.NOT_FOUND)
+    def respond_to_open_link(self, link: PatientLink) -> HttpResponse:
+        form = self.build_form(link, self.request.POST if self.request.method == "POST" else None)
+        if not form.is_valid():
+            status = HTTPStatus.BAD_REQUEST if form.is_bound else HTTPStatus.OK
+            return render(self.request, self.form_template_name, self.get_context(link, form), status=status)
 
-        with activate_account_scope(link.account):
-            state = link.state if is_account_operating(link.account) else LinkState.REVOKED
-            if state != LinkState.OPEN:
-                return render(self.request, f"patient_links/{state}.html", status=HTTPStatus.GONE)
-
-            form = self.build_form(link, data)
-            if not form.is_valid():
-                status = HTTPStatus.BAD_REQUEST if form.is_bound else HTTPStatus.OK
-                return render(
-                    self.request, self.form_template_name, self.get_context(link, form), status=status
-                )
-
-            link.used_at = timezone.now()
-            link.save(update_fields=["used_at"])
-            self.save_submission(link, form)
-            broadcast_invalidation(link.purpose)
-            return render(self.request, self.submitted_template_name, self.get_context(link, form))
+        link.used_at = timezone.now()
+        link.save(update_fields=["used_at"])
+        self.save_submission(link, form)
+        broadcast_invalidation(self.purpose.resource)
+        return render(self.request, self.submitted_template_name, self.get_context(link, form))

@@ -32,6 +32,7 @@ class Migration(migrations.Migration):
                             ("anamneses", "Anamnesis"),
                             ("assessments", "Assessment"),
                             ("documents", "Document"),
+                            ("document_pdf", "Document Pdf"),
                         ],
                         max_length=20,
                     ),
