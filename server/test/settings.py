@@ -12,5 +12,8 @@ STATIC_ROOT = None
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 
+# Credentials in the environment must not let a test reach Google.
+GOOGLE_CLIENT_ID = ""
+
 WHATSAPP_APP_SECRET = "test-secret"
 MESSAGE_CHANNEL = "test.message_channel.FakeMessageChannel"

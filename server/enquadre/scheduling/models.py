@@ -81,6 +81,7 @@ class Session(SessionTerms):
     class Meta:
         indexes = [
             models.Index(fields=["account", "start"], name="session_agenda"),
+            models.Index(fields=["account", "revised_at"], name="session_revised"),
             models.Index(
                 fields=["account", "start"],
                 condition=models.Q(status__in=sorted(OPEN_STATUSES)),

@@ -175,6 +175,10 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="session",
+            index=models.Index(fields=["account", "revised_at"], name="session_revised"),
+        ),
+        migrations.AddIndex(
+            model_name="session",
             index=models.Index(
                 condition=models.Q(
                     ("status__in", ["confirmed", "no_answer", "reschedule_requested", "scheduled"])
