@@ -35,6 +35,9 @@ class RateLimit:
     def refund_attempt(self, key: str) -> None:
         self._get_counters(key).filter(attempt_count__gt=0).update(attempt_count=F("attempt_count") - 1)
 
+    def clear_attempts(self, key: str) -> None:
+        self._get_counters(key).delete()
+
     def _compute_digest(self, key: str) -> str:
         return compute_sha256(f"{self.name}:{key}")
 
