@@ -401,6 +401,208 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /recordings:
+    post:
+      operationId: recordings_create
+      description: Session recordings. Deleting one discards its audio and draft,
+        and keeps its state.
+      tags:
+      - recordings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}:
+    get:
+      operationId: recordings_retrieve
+      description: Session recordings. Deleting one discards its audio and draft,
+        and keeps its state.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - recordings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: recordings_destroy
+      description: Session recordings. Deleting one discards its audio and draft,
+        and keeps its state.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - recordings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}/approval:
+    post:
+      operationId: recordings_approval_create
+      description: Save the four fields and the transcript as one progress note.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - recordings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SummaryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}/audio:
+    put:
+      operationId: recordings_audio_update
+      description: Store the whole ADTS, WebM or WAV file, or its next part. Resume
+        at `received_byte_count`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: Position of the body in the file.
+      tags:
+      - recordings
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/{id}/summary-retry:
+    post:
+      operationId: recordings_summary_retry_create
+      description: Summarize the stored transcript again, after a failure.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - recordings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recording'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /recordings/overview:
+    get:
+      operationId: recordings_overview_retrieve
+      description: The newest recordings that are in progress, await review or were
+        recently discarded.
+      tags:
+      - recordings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordingOverview'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /reminder-settings:
     get:
       operationId: reminder_settings_retrieve
@@ -1545,6 +1747,179 @@ components:
       - id
       - name
       - phone
+    Recording:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+        byte_count:
+          type: integer
+          minimum: 1
+        cut_seconds:
+          type: integer
+          maximum: 10860
+          minimum: 1
+          nullable: true
+        failure_reason:
+          enum:
+          - transcription_failed
+          - summary_failed
+          - no_speech
+          - ''
+          type: string
+          x-spec-enum-id: 8961e0ef3e24ad3b
+          readOnly: true
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/Summary'
+          readOnly: true
+          nullable: true
+        state:
+          enum:
+          - uploading
+          - transcribing
+          - summarizing
+          - ready
+          - failed
+          - discarded
+          - approved
+          type: string
+          x-spec-enum-id: 202b77fcec67dc69
+          readOnly: true
+        received_byte_count:
+          type: integer
+          readOnly: true
+        duration_seconds:
+          type: integer
+          readOnly: true
+        next_attempt_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        transcript:
+          type: string
+          readOnly: true
+        note:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - byte_count
+      - cut_seconds
+      - duration_seconds
+      - failure_reason
+      - id
+      - language
+      - next_attempt_at
+      - note
+      - received_byte_count
+      - session
+      - state
+      - summary
+      - transcript
+    RecordingOverview:
+      type: object
+      properties:
+        is_transcription_available:
+          type: boolean
+        recordings:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordingStatus'
+      required:
+      - is_transcription_available
+      - recordings
+    RecordingRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+        language:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+        byte_count:
+          type: integer
+          minimum: 1
+        cut_seconds:
+          type: integer
+          maximum: 10860
+          minimum: 1
+          nullable: true
+      required:
+      - byte_count
+      - id
+      - language
+      - session
+    RecordingStatus:
+      type: object
+      description: Holds no clinical text, so the app stores it for use offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        session_start:
+          type: string
+          format: date-time
+        state:
+          enum:
+          - uploading
+          - transcribing
+          - summarizing
+          - ready
+          - failed
+          - discarded
+          - approved
+          type: string
+          x-spec-enum-id: 202b77fcec67dc69
+        failure_reason:
+          enum:
+          - transcription_failed
+          - summary_failed
+          - no_speech
+          - ''
+          type: string
+          x-spec-enum-id: 8961e0ef3e24ad3b
+        duration_seconds:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - duration_seconds
+      - failure_reason
+      - id
+      - patient
+      - session
+      - session_start
+      - state
     Reminder:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -2009,6 +2384,46 @@ components:
           description: Applies only to a cancellation.
       required:
       - status
+    Summary:
+      type: object
+      properties:
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+      required:
+      - complaint
+      - content
+      - observations
+      - plan
+    SummaryRequest:
+      type: object
+      properties:
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+      required:
+      - complaint
+      - content
+      - observations
+      - plan
     UnreadCount:
       type: object
       properties:
