@@ -15,7 +15,7 @@ module.exports = {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(@formatjs|@shopify/flash-list|fast-check|pure-rand|'),
     ),
   })),
 };

@@ -24,5 +24,9 @@ export async function setSwitch(name: string, value: boolean) {
 /** Sets a date field to YYYY-MM-DD, or a time field to HH:mm. */
 export async function pickDateTime(label: string, value: string) {
   await pressButton(new RegExp(`^${label}:`));
+  await submitPickerValue(value);
+}
+
+export async function submitPickerValue(value: string) {
   await fireEvent.changeText(await screen.findByTestId('date-time-picker'), value);
 }

@@ -36,7 +36,7 @@ export const LIGHT_PALETTE: Palette = {
   text: '#111316',
   textSecondary: '#4F565E',
   accentMark: '#E26D31',
-  accentText: '#A63A00',
+  accentText: '#A03800',
   primary: '#111316',
   onPrimary: '#FFFFFF',
   progressGradient: ['#E23B29', '#EFA033'],

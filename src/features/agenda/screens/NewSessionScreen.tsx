@@ -49,7 +49,7 @@ export function NewSessionScreen({ navigation, route: { params } }: ScreenProps<
       refusedSeries ?? {
         id: randomUUID(),
         start: getDefaultStart(params.date ?? calendar.currentDate, calendar),
-        patient: patient?.id,
+        patient: params.patientId,
         price: patient?.default_price ?? undefined,
       },
   );

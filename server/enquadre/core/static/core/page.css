@@ -35,7 +35,7 @@
   --text: #111316;
   --text-secondary: #4f565e;
   --accent-mark: #e26d31;
-  --accent-text: #a63a00;
+  --accent-text: #a03800;
   --on-primary: #fff;
   --danger-text: #a3201b;
   --danger-fill: #fbdfdc;
