@@ -51,6 +51,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /account/password:
+    post:
+      operationId: account_password_create
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /anamneses:
     get:
       operationId: anamneses_list
@@ -72,6 +96,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedAnamnesisList'
           description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/password-reset:
+    post:
+      operationId: auth_password_reset_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused request
           content:
@@ -1161,6 +1207,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        purge_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
         created_at:
           type: string
           format: date-time
@@ -1175,6 +1226,7 @@ components:
       - name
       - owner_email
       - plan
+      - purge_at
       - reg_number
       - time_zone
     Anamnesis:
@@ -1472,6 +1524,30 @@ components:
       required:
       - next_cursor
       - results
+    PasswordChangeRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - new_password
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedAccountRequest:
       type: object
       properties:

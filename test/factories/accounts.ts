@@ -12,6 +12,7 @@ export function buildAccount(fields: Partial<Schemas['Account']> = {}): Schemas[
     time_zone: 'America/Sao_Paulo',
     language: 'en',
     deletion_requested_at: null,
+    purge_at: null,
     created_at: '2026-01-05T12:00:00Z',
     ...fields,
   };

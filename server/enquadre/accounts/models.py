@@ -1,5 +1,5 @@
 import uuid
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from typing import ClassVar
 from zoneinfo import ZoneInfo
 
@@ -10,6 +10,10 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from enquadre.core.encryption import EncryptedTextField
+from enquadre.core.models import AccountOwnedModel
+
+DELETION_GRACE_PERIOD = timedelta(days=14)
+MAX_PASSWORD_LENGTH = 256
 
 
 class AccountManager(BaseUserManager["Account"]):
@@ -71,6 +75,11 @@ class Account(AbstractBaseUser):
     def tzinfo(self) -> ZoneInfo:
         return ZoneInfo(self.time_zone)
 
+    @property
+    def purge_at(self) -> datetime | None:
+        """When a requested deletion can no longer be cancelled."""
+        return self.deletion_requested_at + DELETION_GRACE_PERIOD if self.deletion_requested_at else None
+
     def convert_to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(self.tzinfo)
 
@@ -94,3 +103,11 @@ class DeviceToken(models.Model):
     user = models.ForeignKey(Account, on_delete=models.CASCADE, related_name="device_tokens")
     created_at = models.DateTimeField(default=timezone.now)
     last_used_at = models.DateTimeField(default=timezone.now)
+
+
+class PendingEmail(AccountOwnedModel):
+    """An e-mail to the account's owner. The row is deleted once the mail server has accepted it."""
+
+    subject = models.TextField()
+    # It can hold a password reset link.
+    body = EncryptedTextField()

@@ -5,7 +5,7 @@ from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
-from enquadre.accounts.models import Account
+from enquadre.accounts.models import MAX_PASSWORD_LENGTH, Account
 from enquadre.core.serializers import CpfField
 
 # The regional council's number, then the registration, which a secondary one prefixes with IS.
@@ -16,6 +16,7 @@ get_time_zone_names = cache(available_timezones)
 
 class AccountSerializer(serializers.ModelSerializer[Account]):
     cpf = CpfField(required=False, allow_blank=True)
+    purge_at = serializers.DateTimeField(read_only=True, allow_null=True)
 
     class Meta:
         model = Account
@@ -30,6 +31,7 @@ class AccountSerializer(serializers.ModelSerializer[Account]):
             "time_zone",
             "language",
             "deletion_requested_at",
+            "purge_at",
             "created_at",
         ]
         read_only_fields = ["owner_email", "plan", "calendar_linked", "deletion_requested_at"]
@@ -55,9 +57,23 @@ class AccountSerializer(serializers.ModelSerializer[Account]):
         return instance
 
 
+class PasswordField(serializers.CharField):
+    def __init__(self) -> None:
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
 class CredentialsSerializer(serializers.Serializer[Any]):
     email = serializers.EmailField(max_length=254)
-    password = serializers.CharField(max_length=256, trim_whitespace=False)
+    password = PasswordField()
+
+
+class PasswordResetSerializer(serializers.Serializer[Any]):
+    email = serializers.EmailField(max_length=254)
+
+
+class PasswordChangeSerializer(serializers.Serializer[Any]):
+    password = PasswordField()
+    new_password = PasswordField()
 
 
 class SignInResultSerializer(serializers.Serializer[Any]):

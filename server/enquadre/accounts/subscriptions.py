@@ -5,7 +5,9 @@ from django.conf import settings
 from django.utils.module_loading import import_string
 
 from enquadre.accounts.models import Account
+from enquadre.core.account_scope import activate_account_scope
 from enquadre.core.errors import ForbiddenError
+from enquadre.core.invalidation import broadcast_invalidation
 
 
 class SubscriptionStatus(Protocol):
@@ -29,6 +31,13 @@ def require_active_subscription(account: Account) -> None:
         raise ForbiddenError(
             code="subscription_inactive", message=f"Subscription of account_id={account.id} is inactive"
         )
+
+
+def save_subscription(account: Account) -> None:
+    """Store the `plan` and `subscription_active` that an operator set, and tell the open apps."""
+    account.save(update_fields=["plan", "subscription_active"])
+    with activate_account_scope(account):
+        broadcast_invalidation("account")
 
 
 def is_account_operating(account: Account) -> bool:
