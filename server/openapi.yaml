@@ -102,6 +102,237 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /assessment-results:
+    get:
+      operationId: assessment_results_list
+      description: A patient's results in one scale, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: scale_id
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 30
+        required: true
+      tags:
+      - assessment-results
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssessmentScoreList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: assessment_results_create
+      description: Scored answers to a scale. A result that is created here was answered
+        in person.
+      tags:
+      - assessment-results
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssessmentResultRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssessmentResult'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assessment-results/{id}:
+    get:
+      operationId: assessment_results_retrieve
+      description: Scored answers to a scale. A result that is created here was answered
+        in person.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - assessment-results
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssessmentResult'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: assessment_results_destroy
+      description: Scored answers to a scale. A result that is created here was answered
+        in person.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - assessment-results
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assessment-results/latest:
+    get:
+      operationId: assessment_results_latest_list
+      description: A patient's latest result in each scale, newest first.
+      parameters:
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assessment-results
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AssessmentScore'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assessments/invitations:
+    get:
+      operationId: assessments_invitations_list
+      description: Links to scales. The list holds a patient's unanswered ones, at
+        most one per scale.
+      parameters:
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - assessments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AssessmentInvitation'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: assessments_invitations_create
+      description: Links to scales. The list holds a patient's unanswered ones, at
+        most one per scale.
+      tags:
+      - assessments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssessmentInvitationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssessmentInvitation'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /assessments/invitations/{id}:
+    delete:
+      operationId: assessments_invitations_destroy
+      description: Links to scales. The list holds a patient's unanswered ones, at
+        most one per scale.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - assessments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/password-reset:
     post:
       operationId: auth_password_reset_create
@@ -210,6 +441,169 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /meetings:
+    get:
+      operationId: meetings_list
+      description: Meetings, latest date first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: group
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetingList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: meetings_create
+      description: Meetings, latest date first.
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings/{id}:
+    get:
+      operationId: meetings_retrieve
+      description: Meetings, latest date first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: meetings_partial_update
+      description: Meetings, latest date first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - meetings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeetingRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: meetings_destroy
+      description: Meetings, latest date first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /meetings/upcoming:
+    get:
+      operationId: meetings_upcoming_list
+      description: The first 10 meetings from the start of today, in the account's
+        time zone.
+      tags:
+      - meetings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /notifications:
     get:
       operationId: notifications_list
@@ -275,6 +669,179 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opinions:
+    get:
+      operationId: opinions_list
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      parameters:
+      - in: query
+        name: case
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - opinions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpinionList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: opinions_create
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      tags:
+      - opinions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpinionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opinion'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opinions/{id}:
+    get:
+      operationId: opinions_retrieve
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - opinions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opinion'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: opinions_partial_update
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - opinions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOpinionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opinion'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: opinions_destroy
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - opinions
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /opinions/{id}/pdf:
+    get:
+      operationId: opinions_pdf_retrieve
+      description: Opinions, newest first. Those of one `case` are in chronological
+        order.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - opinions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: Refused request
@@ -755,6 +1322,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /risk-flags:
+    get:
+      operationId: risk_flags_list
+      description: The open flags of all patients, oldest first.
+      tags:
+      - risk-flags
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RiskFlag'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /risk-flags/{id}:
+    get:
+      operationId: risk_flags_retrieve
+      description: Flags are available on every plan, so that a downgrade never hides
+        an open one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - risk-flags
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiskFlagDetail'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /risk-flags/{id}/acknowledge:
+    post:
+      operationId: risk_flags_acknowledge_create
+      description: Flags are available on every plan, so that a downgrade never hides
+        an open one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - risk-flags
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /scales:
+    get:
+      operationId: scales_list
+      description: Every scale, with its texts in `language`.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+          minLength: 1
+        required: true
+      tags:
+      - scales
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Scale'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /schedule-preview:
     get:
       operationId: schedule_preview_retrieve
@@ -1162,6 +1838,279 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /supervision-cases:
+    get:
+      operationId: supervision_cases_list
+      description: Cases, most recently written first. Deleting a case deletes its
+        opinions.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - supervision-cases
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSupervisionCaseList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: supervision_cases_create
+      description: Cases, most recently written first. Deleting a case deletes its
+        opinions.
+      tags:
+      - supervision-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupervisionCaseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionCase'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /supervision-cases/{id}:
+    get:
+      operationId: supervision_cases_retrieve
+      description: Cases, most recently written first. Deleting a case deletes its
+        opinions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-cases
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionCase'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: supervision_cases_partial_update
+      description: Cases, most recently written first. Deleting a case deletes its
+        opinions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSupervisionCaseRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionCase'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: supervision_cases_destroy
+      description: Cases, most recently written first. Deleting a case deletes its
+        opinions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-cases
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /supervision-groups:
+    get:
+      operationId: supervision_groups_list
+      description: 'Groups. The list is not paginated: names are encrypted, so the
+        app sorts them.'
+      tags:
+      - supervision-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SupervisionGroup'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: supervision_groups_create
+      description: 'Groups. The list is not paginated: names are encrypted, so the
+        app sorts them.'
+      tags:
+      - supervision-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SupervisionGroupRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionGroup'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /supervision-groups/{id}:
+    get:
+      operationId: supervision_groups_retrieve
+      description: 'Groups. The list is not paginated: names are encrypted, so the
+        app sorts them.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionGroup'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: supervision_groups_partial_update
+      description: 'Groups. The list is not paginated: names are encrypted, so the
+        app sorts them.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSupervisionGroupRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupervisionGroup'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: supervision_groups_destroy
+      description: 'Groups. The list is not paginated: names are encrypted, so the
+        app sorts them.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - supervision-groups
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     Account:
@@ -1304,6 +2253,167 @@ components:
           type: boolean
       required:
       - cancels_future_sessions
+    AssessmentInvitation:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        scale_id:
+          type: string
+          maxLength: 30
+        link:
+          allOf:
+          - $ref: '#/components/schemas/PatientLink'
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - link
+      - scale_id
+      - url
+    AssessmentInvitationRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+          writeOnly: true
+        scale_id:
+          type: string
+          minLength: 1
+          maxLength: 30
+        sends_on_whatsapp:
+          type: boolean
+          writeOnly: true
+      required:
+      - id
+      - patient
+      - scale_id
+      - sends_on_whatsapp
+    AssessmentResult:
+      type: object
+      description: '`answers` holds the chosen option''s value by item id.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        scale_id:
+          type: string
+          maxLength: 30
+        score:
+          type: integer
+          readOnly: true
+        band:
+          type: string
+          readOnly: true
+        source:
+          enum:
+          - link
+          - in_person
+          type: string
+          x-spec-enum-id: aaa3afb7c255ff19
+          readOnly: true
+        taken_at:
+          type: string
+          format: date-time
+        patient:
+          type: string
+          format: uuid
+        answers:
+          type: object
+          additionalProperties:
+            type: integer
+        previous_score:
+          type: integer
+          nullable: true
+          readOnly: true
+        risk_acknowledged_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - answers
+      - band
+      - id
+      - patient
+      - previous_score
+      - risk_acknowledged_at
+      - scale_id
+      - score
+      - source
+      - taken_at
+    AssessmentResultRequest:
+      type: object
+      description: '`answers` holds the chosen option''s value by item id.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        scale_id:
+          type: string
+          minLength: 1
+          maxLength: 30
+        taken_at:
+          type: string
+          format: date-time
+        patient:
+          type: string
+          format: uuid
+        answers:
+          type: object
+          additionalProperties:
+            type: integer
+      required:
+      - answers
+      - id
+      - patient
+      - scale_id
+      - taken_at
+    AssessmentScore:
+      type: object
+      description: A result without its answers.
+      properties:
+        id:
+          type: string
+          format: uuid
+        scale_id:
+          type: string
+          maxLength: 30
+        score:
+          type: integer
+          readOnly: true
+        band:
+          type: string
+          readOnly: true
+        source:
+          enum:
+          - link
+          - in_person
+          type: string
+          x-spec-enum-id: aaa3afb7c255ff19
+          readOnly: true
+        taken_at:
+          type: string
+          format: date-time
+      required:
+      - band
+      - id
+      - scale_id
+      - score
+      - source
+      - taken_at
     CredentialsRequest:
       type: object
       properties:
@@ -1373,6 +2483,50 @@ components:
           description: '`created_at` of the newest notification that was seen.'
       required:
       - created_until
+    Meeting:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        group:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - date
+      - group
+      - id
+      - notes
+    MeetingRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        group:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          maxLength: 20000
+      required:
+      - date
+      - id
     MessageDelivery:
       type: object
       properties:
@@ -1482,6 +2636,55 @@ components:
       - subject_id
       - subject_kind
       - title
+    Opinion:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        case:
+          type: string
+          format: uuid
+        case_alias:
+          type: string
+          readOnly: true
+        date:
+          type: string
+          format: date
+        body:
+          type: string
+          maxLength: 20000
+      required:
+      - body
+      - case
+      - case_alias
+      - date
+      - id
+    OpinionRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        case:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+      required:
+      - body
+      - case
+      - date
+      - id
     OverlappingSession:
       type: object
       properties:
@@ -1511,6 +2714,32 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedAssessmentScoreList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssessmentScore'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedMeetingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meeting'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedNotificationList:
       type: object
       properties:
@@ -1518,6 +2747,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedOpinionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opinion'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedSupervisionCaseList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupervisionCase'
         next_cursor:
           type: string
           nullable: true
@@ -1570,6 +2825,42 @@ components:
           - en
           type: string
           x-spec-enum-id: 4d3f00420126cb6b
+    PatchedMeetingRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        group:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          maxLength: 20000
+    PatchedOpinionRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        case:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
     PatchedPatientRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -1653,6 +2944,40 @@ components:
           nullable: true
         includes_following:
           type: boolean
+    PatchedSupervisionCaseRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        alias:
+          type: string
+          minLength: 1
+          maxLength: 80
+        summary:
+          type: string
+          maxLength: 20000
+    PatchedSupervisionGroupRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        members:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 50
     Patient:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -1764,6 +3089,18 @@ components:
       - message
       - state
       - used_at
+    PatientLinkRequest:
+      type: object
+      properties:
+        expires_at:
+          type: string
+          format: date-time
+        used_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - expires_at
     PatientRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -2131,6 +3468,152 @@ components:
           pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
       required:
       - price
+    RiskAnswer:
+      type: object
+      properties:
+        item_text:
+          type: string
+        option_text:
+          type: string
+      required:
+      - item_text
+      - option_text
+    RiskFlag:
+      type: object
+      description: It holds no clinical text, so the app keeps it for use offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+      required:
+      - id
+      - patient
+    RiskFlagDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        scale_name:
+          type: string
+        taken_at:
+          type: string
+          format: date-time
+        risk_answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/RiskAnswer'
+      required:
+      - id
+      - risk_answers
+      - scale_name
+      - taken_at
+    Scale:
+      type: object
+      properties:
+        id:
+          type: string
+        short_name:
+          type: string
+        name:
+          type: string
+        topic:
+          type: string
+        duration_minutes:
+          type: integer
+        credit:
+          type: string
+        instructions:
+          type: string
+        min_score:
+          type: integer
+        max_score:
+          type: integer
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScaleItem'
+        bands:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScaleBand'
+      required:
+      - bands
+      - credit
+      - duration_minutes
+      - id
+      - instructions
+      - items
+      - max_score
+      - min_score
+      - name
+      - short_name
+      - topic
+    ScaleBand:
+      type: object
+      properties:
+        id:
+          type: string
+        min_score:
+          type: integer
+        max_score:
+          type: integer
+        severity:
+          enum:
+          - low
+          - moderate
+          - high
+          type: string
+          x-spec-enum-id: 74848fa6bfebd860
+        name:
+          type: string
+        short_name:
+          type: string
+      required:
+      - id
+      - max_score
+      - min_score
+      - name
+      - severity
+      - short_name
+    ScaleItem:
+      type: object
+      properties:
+        id:
+          type: string
+        stem:
+          type: string
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScaleOption'
+        is_scored:
+          type: boolean
+        min_risk_value:
+          type: integer
+          nullable: true
+      required:
+      - id
+      - is_scored
+      - min_risk_value
+      - options
+      - stem
+      - text
+    ScaleOption:
+      type: object
+      properties:
+        value:
+          type: integer
+        text:
+          type: string
+      required:
+      - text
+      - value
     SchedulePreview:
       type: object
       properties:
@@ -2500,6 +3983,96 @@ components:
       - content
       - observations
       - plan
+    SupervisionCase:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        alias:
+          type: string
+          maxLength: 80
+        summary:
+          type: string
+          maxLength: 20000
+        opinion_count:
+          type: integer
+          readOnly: true
+          default: 0
+        last_activity_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - alias
+      - id
+      - last_activity_at
+      - opinion_count
+      - summary
+    SupervisionCaseRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        alias:
+          type: string
+          minLength: 1
+          maxLength: 80
+        summary:
+          type: string
+          maxLength: 20000
+      required:
+      - alias
+      - id
+    SupervisionGroup:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        members:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 50
+      required:
+      - id
+      - members
+      - name
+    SupervisionGroupRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        members:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 50
+      required:
+      - id
+      - members
+      - name
     UnreadCount:
       type: object
       properties:

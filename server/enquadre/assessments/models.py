@@ -21,6 +21,9 @@ class AssessmentInvitation(AccountOwnedModel):
     link = models.OneToOneField(PatientLink, on_delete=models.CASCADE, related_name="assessment_invitation")
     scale_id = models.CharField(max_length=MAX_SCALE_ID_LENGTH)
 
+    # Not a column: the database keeps only the token's digest, so only a new instance has it.
+    url: str | None = None
+
 
 class AssessmentResult(AccountOwnedModel):
     patient = models.ForeignKey(Patient, on_delete=models.CASCADE, db_index=False)
@@ -44,6 +47,10 @@ class AssessmentResult(AccountOwnedModel):
     @property
     def answered_items(self) -> list[AnsweredItem]:
         return parse_answers(self.scale, self.answers)
+
+    @property
+    def risk_answers(self) -> list[AnsweredItem]:
+        return [answer for answer in self.answered_items if answer.indicates_risk]
 
 
 class RiskFlag(AccountOwnedModel):

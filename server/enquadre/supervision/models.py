@@ -28,16 +28,16 @@ class Opinion(AccountOwnedModel):
     date = models.DateField()
 
     class Meta:
-        indexes = [models.Index(fields=["case", "date", "created_at"], name="opinion_by_case")]
+        indexes = [
+            models.Index(fields=["case", "date", "created_at"], name="opinion_by_case"),
+            models.Index(fields=["account", "date", "created_at"], name="opinion_by_account"),
+        ]
 
 
 class SupervisionGroup(AccountOwnedModel):
     name = EncryptedTextField(max_length=MAX_NAME_LENGTH)
     # A list of names.
     members = EncryptedJSONField(default=list)
-
-    class Meta:
-        indexes = [models.Index(fields=["account", "-created_at", "-id"], name="supervision_group_newest")]
 
 
 class Meeting(AccountOwnedModel):
