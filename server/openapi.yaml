@@ -399,6 +399,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /certificate:
+    get:
+      operationId: certificate_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - certificate
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: certificate_update
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - certificate
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CertificateUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Certificate'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: certificate_destroy
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - certificate
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /holidays:
     get:
       operationId: holidays_list
@@ -2414,6 +2480,51 @@ components:
       - score
       - source
       - taken_at
+    Certificate:
+      type: object
+      properties:
+        state:
+          enum:
+          - missing
+          - valid
+          - expired
+          type: string
+          x-spec-enum-id: f08a04ed22f5b68d
+        details:
+          allOf:
+          - $ref: '#/components/schemas/CertificateDetails'
+          nullable: true
+      required:
+      - details
+      - state
+    CertificateDetails:
+      type: object
+      properties:
+        holder_name:
+          type: string
+        issuer_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - holder_name
+      - issuer_name
+    CertificateUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          minLength: 1
+          description: The PKCS#12 file, in base64.
+          maxLength: 80000
+        password:
+          type: string
+          maxLength: 256
+      required:
+      - file
+      - password
     CredentialsRequest:
       type: object
       properties:

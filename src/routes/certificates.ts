@@ -1,1 +1,1 @@
-export type CertificateRoutes = { Certificate: undefined };
+export type CertificateRoutes = { Certificate: undefined; CertificateUpload: undefined };

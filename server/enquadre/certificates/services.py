@@ -16,7 +16,6 @@ from enquadre.certificates.identity import SigningIdentity, get_name_attribute, 
 from enquadre.certificates.models import Certificate, CertificateState
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import ConflictError, RequestError
-from enquadre.core.formatting import format_long_date
 from enquadre.core.invalidation import broadcast_invalidation
 
 
@@ -92,12 +91,12 @@ def _validate_period(certificate: x509.Certificate) -> None:
             code="certificate_file_not_yet_valid",
             message=f"The certificate is valid from {start_time}",
             field="file",
-            params={"date": format_long_date(start_time.date())},
+            params={"start_date": start_time.date().isoformat()},
         )
     if timezone.now() >= end_time:
         raise RequestError(
             code="certificate_file_expired",
             message=f"The certificate expired at {end_time}",
             field="file",
-            params={"date": format_long_date(end_time.date())},
+            params={"end_date": end_time.date().isoformat()},
         )

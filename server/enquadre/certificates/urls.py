@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from enquadre.certificates.views import CertificateView
+
+urlpatterns = [path("certificate", CertificateView.as_view())]
