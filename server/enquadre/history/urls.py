@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from enquadre.history.views import HistoryView
+
+urlpatterns = [path("history", HistoryView.as_view())]

@@ -1,8 +1,20 @@
+from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-from enquadre.records.anamnesis.views import AnamnesisViewSet
+from enquadre.patient_links.models import LinkPurpose
+from enquadre.patient_links.services import get_link_route
+from enquadre.records.anamnesis.views import AnamnesisPageView, AnamnesisViewSet
+from enquadre.records.views.exports import RecordExportView
+from enquadre.records.views.formulations import FormulationViewSet
+from enquadre.records.views.notes import NoteViewSet
 
-router = SimpleRouter(trailing_slash=False)
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
 router.register("anamneses", AnamnesisViewSet, basename="anamneses")
+router.register("formulations", FormulationViewSet, basename="formulations")
+router.register("notes", NoteViewSet, basename="notes")
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("record-exports", RecordExportView.as_view()),
+    path(get_link_route(LinkPurpose.ANAMNESIS), AnamnesisPageView.as_view()),
+    *router.urls,
+]

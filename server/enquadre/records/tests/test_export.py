@@ -1,0 +1,124 @@
+import re
+import uuid
+from datetime import date
+
+import pytest
+
+from enquadre.records.export import DEFAULT_SECTIONS, render_record_pdf
+from enquadre.records.models import RecordExport
+from enquadre.records.views import exports
+from test.factories.records import AnamnesisFactory, FormulationFactory, ProgressNoteFactory
+from test.pdf import extract_pdf_text
+
+SECTION_TEXTS = ["Resposta", "Hipótese", "Relato", "Diálogo"]
+
+
+def request_export(api_client, patient, **fields):
+    body = {"id": uuid.uuid4(), "patient": patient.id, "sections": DEFAULT_SECTIONS, **fields}
+    return api_client.post("/record-exports", body)
+
+
+def render_text(patient):
+    return extract_pdf_text(render_record_pdf(patient))
+
+
+@pytest.fixture
+def full_record(patient, current_time):
+    sections = [{"title": "Motivo", "answers": [{"question": "Por quê?", "answer": "Resposta"}]}]
+    AnamnesisFactory(patient=patient, sections=sections, link__used_at=current_time)
+    FormulationFactory(patient=patient, body="Hipótese")
+    ProgressNoteFactory(patient=patient, content="Relato", transcript="Diálogo", ai_generated=True)
+
+
+def test_notes_are_in_clinical_date_order(patient):
+    ProgressNoteFactory(patient=patient, clinical_date=date(2027, 1, 5), content="Segunda")
+    ProgressNoteFactory(patient=patient, clinical_date=date(2026, 12, 1), content="Primeira")
+
+    assert re.findall("Primeira|Segunda", render_text(patient)) == ["Primeira", "Segunda"]
+
+
+def test_other_patient_is_left_out(patient, current_time):
+    ProgressNoteFactory(content="Alheio")
+    FormulationFactory(body="Alheio")
+    AnamnesisFactory(sections=[{"title": "Alheio", "answers": []}], link__used_at=current_time)
+
+    assert "Alheio" not in render_text(patient)
+
+
+@pytest.mark.parametrize(
+    "expected_text",
+    ["CRP 06/154321", "Marina Albuquerque", "14 de março de 1992", "1 / 1", "Rascunho feito por IA"],
+)
+def test_record_has_required_element(patient, full_record, expected_text):
+    assert expected_text in render_text(patient)
+
+
+def test_transcripts_are_left_out_by_default(patient, full_record):
+    assert "Diálogo" not in render_text(patient)
+
+
+@pytest.mark.parametrize(
+    ("sections", "expected_texts"),
+    [
+        (["anamnesis"], ["Resposta"]),
+        (["formulation"], ["Hipótese"]),
+        (["notes"], ["Relato"]),
+        (["notes", "transcripts"], ["Relato", "Diálogo"]),
+    ],
+)
+def test_only_chosen_sections_are_exported(api_client, patient, full_record, sections, expected_texts):
+    pdf_text = extract_pdf_text(request_export(api_client, patient, sections=sections).content)
+
+    assert [text for text in SECTION_TEXTS if text in pdf_text] == expected_texts
+
+
+def test_period_includes_its_first_and_last_dates(api_client, patient):
+    for day in range(1, 5):
+        ProgressNoteFactory(patient=patient, clinical_date=date(2027, 1, day), content=f"Dia{day}")
+    period = {"start_date": "2027-01-02", "end_date": "2027-01-03"}
+
+    pdf_text = extract_pdf_text(request_export(api_client, patient, note_period=period).content)
+
+    assert re.findall(r"Dia\d", pdf_text) == ["Dia2", "Dia3"]
+
+
+def test_reversed_period_is_refused(api_client, patient):
+    response = request_export(
+        api_client, patient, note_period={"start_date": "2027-01-02", "end_date": "2027-01-01"}
+    )
+
+    assert response.json()["field_errors"][0]["code"] == "period_reversed"
+
+
+@pytest.mark.parametrize("text", ["Avó, coração e pôr do sol", "🙂", '= #panic("x") *a* $b$ <i> @c // d \\'])
+def test_note_text_is_rendered_literally(patient, text):
+    ProgressNoteFactory(patient=patient, content=text)
+
+    assert text in render_text(patient)
+
+
+def test_twenty_page_note_is_complete(patient):
+    sentence_numbers = [str(number) for number in range(2000)]
+    content = " ".join(f"Frase{number} do relato, escrita sem nenhuma pausa." for number in sentence_numbers)
+    ProgressNoteFactory(patient=patient, content=content)
+
+    pdf_text = render_text(patient)
+
+    assert " 20 / " in pdf_text
+    assert re.findall(r"Frase(\d+)", pdf_text) == sentence_numbers
+
+
+def test_repeated_export_is_logged_once(api_client, patient):
+    export_id = uuid.uuid4()
+
+    request_export(api_client, patient, id=export_id)
+    request_export(api_client, patient, id=export_id)
+
+    assert RecordExport.objects.get().patient == patient
+
+
+def test_notes_past_limit_are_refused(api_client, patient, monkeypatch):
+    monkeypatch.setattr(exports, "MAX_NOTES_LENGTH", 1000)
+    ProgressNoteFactory.create_batch(2, patient=patient, content="a" * 500)
+
+    assert request_export(api_client, patient).json()["code"] == "record_too_large"
