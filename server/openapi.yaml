@@ -78,13 +78,15 @@ paths:
   /anamneses:
     get:
       operationId: anamneses_list
+      description: A patient's latest anamnesis, followed by the earlier ones that
+        were answered.
       parameters:
-      - name: cursor
-        required: false
-        in: query
-        description: The pagination cursor value.
+      - in: query
+        name: patient
         schema:
           type: string
+          format: uuid
+        required: true
       tags:
       - anamneses
       security:
@@ -94,7 +96,36 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedAnamnesisList'
+                type: array
+                items:
+                  $ref: '#/components/schemas/Anamnesis'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: anamneses_create
+      description: Creating an anamnesis issues its link, and invalidates the patient's
+        previous one.
+      tags:
+      - anamneses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnamnesisRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Anamnesis'
           description: ''
         4XX:
           description: Refused request
@@ -465,6 +496,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /formulations/{id}:
+    get:
+      operationId: formulations_retrieve
+      description: A patient's formulation, addressed by the patient's id. Until it
+        is written, it is blank revision 0.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - formulations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Formulation'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: formulations_update
+      description: A patient's formulation, addressed by the patient's id. Until it
+        is written, it is blank revision 0.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - formulations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FormulationEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /formulations/{id}/revisions:
+    get:
+      operationId: formulations_revisions_list
+      description: The revisions before the current one, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - formulations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFormulationList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /history:
+    get:
+      operationId: history_retrieve
+      description: A patient's timeline, newest first. It holds no clinical text.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - history
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryPage'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /holidays:
     get:
       operationId: holidays_list
@@ -663,6 +818,253 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Meeting'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes:
+    get:
+      operationId: notes_list
+      description: Progress notes. A note is corrected by a new revision and is never
+        deleted.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProgressNoteList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: notes_create
+      description: Progress notes. A note is corrected by a new revision and is never
+        deleted.
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProgressNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProgressNote'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/{id}:
+    get:
+      operationId: notes_retrieve
+      description: Progress notes. A note is corrected by a new revision and is never
+        deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoteWithTranscript'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: notes_update
+      description: Progress notes. A note is corrected by a new revision and is never
+        deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/{id}/revisions:
+    get:
+      operationId: notes_revisions_list
+      description: The revisions before the current one, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNoteRevisionList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/by-session:
+    get:
+      operationId: notes_by_session_list
+      description: The latest note of each session of a month. It holds only ids,
+        so the app may store it.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: integer
+          maximum: 12
+          minimum: 1
+        required: true
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2090
+          minimum: 2000
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SessionNote'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/last-plan:
+    get:
+      operationId: notes_last_plan_retrieve
+      description: The note whose treatment plan the session follows.
+      parameters:
+      - in: query
+        name: session
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LastPlan'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/search:
+    post:
+      operationId: notes_search_create
+      description: Search one patient's notes. It is a POST because URLs are logged,
+        and the words are clinical.
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteSearchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoteSearchPage'
           description: ''
         4XX:
           description: Refused request
@@ -1074,6 +1476,35 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /record-exports:
+    post:
+      operationId: record_exports_create
+      description: Return a patient's record as a PDF, and log the export once for
+        each `id`.
+      tags:
+      - record-exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordExportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: Refused request
           content:
@@ -2274,8 +2705,8 @@ components:
           nullable: true
         url:
           type: string
-          nullable: true
           readOnly: true
+          nullable: true
           description: Only in the response that issued the link.
       required:
       - id
@@ -2300,6 +2731,42 @@ components:
       - indicates_risk
       - name
       - question
+    AnamnesisAnswerRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+        question:
+          type: string
+          minLength: 1
+        answer:
+          type: string
+        indicates_risk:
+          type: boolean
+      required:
+      - answer
+      - indicates_risk
+      - name
+      - question
+    AnamnesisRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        sends_on_whatsapp:
+          type: boolean
+          writeOnly: true
+      required:
+      - id
+      - patient
+      - sends_on_whatsapp
     AnamnesisSection:
       type: object
       properties:
@@ -2312,6 +2779,19 @@ components:
       required:
       - answers
       - title
+    AnamnesisSectionRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnamnesisAnswerRequest'
+      required:
+      - answers
+      - title
     ArchiveRequest:
       type: object
       properties:
@@ -2319,6 +2799,29 @@ components:
           type: boolean
       required:
       - cancels_future_sessions
+    AssessmentEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - assessment
+          type: string
+          x-spec-enum-id: dab7d791cb72a035
+        detail:
+          type: string
+          description: The scale's short name.
+      required:
+      - detail
+      - event_kind
+      - id
+      - occurred_at
     AssessmentInvitation:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -2540,6 +3043,35 @@ components:
       required:
       - email
       - password
+    DocumentEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - document_sent
+          - document_signed
+          - document_declined
+          type: string
+          x-spec-enum-id: d57f67a4bdbf8309
+        detail:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+      required:
+      - detail
+      - event_kind
+      - id
+      - occurred_at
     ErrorBody:
       type: object
       properties:
@@ -2571,6 +3103,84 @@ components:
       - code
       - field
       - params
+    Formulation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_number:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        body:
+          type: string
+          maxLength: 100000
+      required:
+      - body
+      - id
+      - revision_id
+      - revision_number
+      - updated_at
+    FormulationEditRequest:
+      type: object
+      properties:
+        revision_id:
+          type: string
+          format: uuid
+          description: A new id. Repeating the request changes nothing.
+        base_revision_id:
+          type: string
+          format: uuid
+          description: The edited revision. 412 unless it is the current one.
+        body:
+          type: string
+          minLength: 1
+          maxLength: 100000
+        conflicting_text:
+          $ref: '#/components/schemas/FormulationTextRequest'
+      required:
+      - base_revision_id
+      - body
+      - revision_id
+    FormulationTextRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - body
+    HistoryEvent:
+      oneOf:
+      - $ref: '#/components/schemas/SessionEvent'
+      - $ref: '#/components/schemas/NoteEvent'
+      - $ref: '#/components/schemas/RecordEvent'
+      - $ref: '#/components/schemas/AssessmentEvent'
+      - $ref: '#/components/schemas/DocumentEvent'
+      - $ref: '#/components/schemas/PaymentEvent'
+    HistoryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEvent'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     Holiday:
       type: object
       properties:
@@ -2585,6 +3195,15 @@ components:
       - date
       - is_optional
       - name
+    LastPlan:
+      type: object
+      properties:
+        note:
+          allOf:
+          - $ref: '#/components/schemas/ProgressNote'
+          nullable: true
+      required:
+      - note
     MarkReadRequest:
       type: object
       properties:
@@ -2696,6 +3315,244 @@ components:
           type: string
           format: date-time
           nullable: true
+    NoteEditRequest:
+      type: object
+      properties:
+        revision_id:
+          type: string
+          format: uuid
+          description: A new id. Repeating the request changes nothing.
+        base_revision_id:
+          type: string
+          format: uuid
+          description: The edited revision. 412 unless it is the current one.
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+        conflicting_text:
+          $ref: '#/components/schemas/NoteTextRequest'
+      required:
+      - base_revision_id
+      - clinical_date
+      - complaint
+      - content
+      - observations
+      - plan
+      - revision_id
+    NoteEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - note
+          type: string
+          x-spec-enum-id: b5906568651e3599
+        detail:
+          type: string
+          format: date
+          description: The clinical date.
+      required:
+      - detail
+      - event_kind
+      - id
+      - occurred_at
+    NotePeriodRequest:
+      type: object
+      properties:
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - end_date
+      - start_date
+    NoteRevision:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_number:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+      required:
+      - clinical_date
+      - complaint
+      - content
+      - id
+      - observations
+      - plan
+      - revision_id
+      - revision_number
+      - updated_at
+    NoteSearchPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProgressNote'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    NoteSearchRequest:
+      type: object
+      properties:
+        patient:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        cursor:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      required:
+      - patient
+      - text
+    NoteTextRequest:
+      type: object
+      properties:
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+      required:
+      - clinical_date
+      - complaint
+      - content
+      - observations
+      - plan
+    NoteWithTranscript:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision_id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_number:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+        patient:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+          nullable: true
+        is_closing:
+          type: boolean
+        ai_generated:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        transcript:
+          type: string
+          readOnly: true
+      required:
+      - ai_generated
+      - clinical_date
+      - complaint
+      - content
+      - created_at
+      - id
+      - is_closing
+      - observations
+      - patient
+      - plan
+      - revision_id
+      - revision_number
+      - session
+      - transcript
+      - updated_at
     Notification:
       type: object
       properties:
@@ -2812,19 +3669,6 @@ components:
       - id
       - patient
       - start
-    PaginatedAnamnesisList:
-      type: object
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Anamnesis'
-        next_cursor:
-          type: string
-          nullable: true
-      required:
-      - next_cursor
-      - results
     PaginatedAssessmentScoreList:
       type: object
       properties:
@@ -2838,6 +3682,19 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedFormulationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Formulation'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedMeetingList:
       type: object
       properties:
@@ -2845,6 +3702,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Meeting'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedNoteRevisionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteRevision'
         next_cursor:
           type: string
           nullable: true
@@ -2871,6 +3741,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Opinion'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedProgressNoteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProgressNote'
         next_cursor:
           type: string
           nullable: true
@@ -3271,6 +4154,180 @@ components:
       - id
       - name
       - phone
+    PaymentEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - payment
+          type: string
+          x-spec-enum-id: 4adba44c4ab3a7a8
+        detail:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          description: The amount received.
+      required:
+      - detail
+      - event_kind
+      - id
+      - occurred_at
+    ProgressNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision_id:
+          type: string
+          format: uuid
+          readOnly: true
+        revision_number:
+          type: integer
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+        patient:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+          nullable: true
+        is_closing:
+          type: boolean
+        ai_generated:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - ai_generated
+      - clinical_date
+      - complaint
+      - content
+      - created_at
+      - id
+      - is_closing
+      - observations
+      - patient
+      - plan
+      - revision_id
+      - revision_number
+      - session
+      - updated_at
+    ProgressNoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        clinical_date:
+          type: string
+          format: date
+        complaint:
+          type: string
+          maxLength: 100000
+        content:
+          type: string
+          maxLength: 100000
+        observations:
+          type: string
+          maxLength: 100000
+        plan:
+          type: string
+          maxLength: 100000
+        patient:
+          type: string
+          format: uuid
+        session:
+          type: string
+          format: uuid
+          nullable: true
+        is_closing:
+          type: boolean
+      required:
+      - clinical_date
+      - complaint
+      - content
+      - id
+      - observations
+      - patient
+      - plan
+    RecordEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - anamnesis_sent
+          - anamnesis_answered
+          - export
+          type: string
+          x-spec-enum-id: 87a6a679885defc6
+      required:
+      - event_kind
+      - id
+      - occurred_at
+    RecordExportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        sections:
+          type: array
+          items:
+            enum:
+            - anamnesis
+            - formulation
+            - notes
+            - transcripts
+            type: string
+            x-spec-enum-id: eab63ce6a0b31ae4
+          maxItems: 4
+          minItems: 1
+        note_period:
+          $ref: '#/components/schemas/NotePeriodRequest'
+      required:
+      - id
+      - patient
+      - sections
     Recording:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -3980,6 +5037,37 @@ components:
       - series_session_count
       - start
       - status
+    SessionEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the session, note, document or other row.
+        occurred_at:
+          type: string
+          format: date-time
+        event_kind:
+          enum:
+          - session
+          type: string
+          x-spec-enum-id: 42855ae1120f1a51
+        detail:
+          enum:
+          - scheduled
+          - confirmed
+          - reschedule_requested
+          - no_answer
+          - done
+          - missed
+          - cancelled
+          type: string
+          x-spec-enum-id: 36095522e0ccba26
+      required:
+      - detail
+      - event_kind
+      - id
+      - occurred_at
     SessionIdsRequest:
       type: object
       properties:
@@ -3991,6 +5079,18 @@ components:
           maxItems: 2000
       required:
       - session_ids
+    SessionNote:
+      type: object
+      properties:
+        session:
+          type: string
+          format: uuid
+        note:
+          type: string
+          format: uuid
+      required:
+      - note
+      - session
     SessionRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving

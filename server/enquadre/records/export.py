@@ -97,9 +97,11 @@ def _build_identification(patient: Patient) -> list[tuple[str, str]]:
 
 
 def _build_anamnesis_chapters(patient: Patient) -> list[Chapter]:
-    anamneses = Anamnesis.objects.filter(patient=patient, sections__isnull=False).order_by("created_at")
+    anamneses = Anamnesis.objects.filter(patient=patient).order_by("created_at")
     chapters = []
     for sections, answered_at in anamneses.values_list("sections", "link__used_at"):
+        if answered_at is None:
+            continue
         entries = [
             Entry(
                 heading=section["title"],

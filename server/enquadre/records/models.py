@@ -83,6 +83,9 @@ class Anamnesis(AccountOwnedModel):
     # Null until answered. It includes the wording of each question, so the forms can change.
     sections = EncryptedJSONField(null=True)
 
+    # Not stored: only the instance that issued the link knows it.
+    url: str | None = None
+
 
 class RecordExport(AccountOwnedModel):
     """The log entry of a generated PDF. The file is not stored."""

@@ -23,13 +23,11 @@ class AnamnesisSerializer(AccountOwnedSerializer[Anamnesis]):
     sends_on_whatsapp = serializers.BooleanField(write_only=True)
     link = PatientLinkSerializer(read_only=True)
     sections = AnamnesisSectionSerializer(many=True, read_only=True, allow_null=True)
-    url = serializers.SerializerMethodField(help_text="Only in the response that issued the link.")
+    url = serializers.CharField(
+        read_only=True, allow_null=True, help_text="Only in the response that issued the link."
+    )
 
     class Meta:
         model = Anamnesis
         fields = ["id", "patient", "sends_on_whatsapp", "kind", "link", "sections", "url"]
         read_only_fields = ["kind"]
-
-    def get_url(self, anamnesis: Anamnesis) -> str | None:
-        url: str | None = self.context.get("url")
-        return url

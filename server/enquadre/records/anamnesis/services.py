@@ -27,8 +27,8 @@ def select_anamnesis_kind(patient: Patient) -> AnamnesisKind:
 
 
 @transaction.atomic
-def send_anamnesis(*, anamnesis_id: UUID, patient_id: UUID, sends_on_whatsapp: bool) -> tuple[Anamnesis, str]:
-    """Replace the patient's open link with a new one. Return the anamnesis and the link's URL."""
+def send_anamnesis(*, anamnesis_id: UUID, patient_id: UUID, sends_on_whatsapp: bool) -> Anamnesis:
+    """Replace the patient's open link with a new one."""
     # The lock orders concurrent calls, so that only one link stays open.
     patient = Patient.objects.select_for_update(no_key=True).get(id=patient_id)
     revoke_links(PatientLink.objects.filter(patient=patient, purpose=LinkPurpose.ANAMNESIS))
@@ -38,7 +38,8 @@ def send_anamnesis(*, anamnesis_id: UUID, patient_id: UUID, sends_on_whatsapp: b
     anamnesis = Anamnesis.objects.create(
         id=anamnesis_id, patient=patient, link=issued_link.link, kind=select_anamnesis_kind(patient)
     )
-    return anamnesis, issued_link.url
+    anamnesis.url = issued_link.url
+    return anamnesis
 
 
 def save_answers(anamnesis: Anamnesis, form: AnamnesisForm) -> None:

@@ -34,7 +34,7 @@ class AnamnesisViewSet(RepeatableCreateMixin[Anamnesis]):
 
     def perform_create(self, serializer: BaseSerializer[Anamnesis]) -> None:
         values = serializer.validated_data
-        serializer.instance, serializer.context["url"] = send_anamnesis(
+        serializer.instance = send_anamnesis(
             anamnesis_id=values["id"],
             patient_id=values["patient"].id,
             sends_on_whatsapp=values["sends_on_whatsapp"],

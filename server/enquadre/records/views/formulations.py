@@ -12,7 +12,7 @@ from enquadre.records.models import FormulationRevision
 from enquadre.records.queries import get_formulation
 from enquadre.records.revisions import save_revision
 from enquadre.records.serializers import FormulationEditSerializer, FormulationSerializer
-from enquadre.records.views.pagination import RevisionPagination
+from enquadre.records.views.pagination import RevisionPagination, build_revision_page
 
 
 class FormulationViewSet(AccountScopedViewSet[Patient]):
@@ -38,5 +38,4 @@ class FormulationViewSet(AccountScopedViewSet[Patient]):
     def list_revisions(self, request: Request, pk: str) -> Response:
         """The revisions before the current one, newest first."""
         revisions = FormulationRevision.objects.filter(formulation__patient=self.get_object())
-        page = self.paginate_queryset(revisions)
-        return self.get_paginated_response(FormulationSerializer(page, many=True).data)
+        return build_revision_page(request, revisions, FormulationSerializer)

@@ -14,7 +14,7 @@ from enquadre.records import queries, serializers
 from enquadre.records.models import ProgressNote
 from enquadre.records.notes import create_note
 from enquadre.records.revisions import save_revision
-from enquadre.records.views.pagination import NotePagination, RevisionPagination
+from enquadre.records.views.pagination import NotePagination, RevisionPagination, build_revision_page
 
 
 class NoteViewSet(RepeatableCreateMixin[ProgressNote]):
@@ -49,13 +49,13 @@ class NoteViewSet(RepeatableCreateMixin[ProgressNote]):
     @action(detail=True, url_path="revisions", pagination_class=RevisionPagination)
     def list_revisions(self, request: Request, pk: str) -> Response:
         """The revisions before the current one, newest first."""
-        revisions = self.paginate_queryset(self.get_object().revisions.all())
-        return self.get_paginated_response(serializers.NoteRevisionSerializer(revisions, many=True).data)
+        revisions = self.get_object().revisions.all()
+        return build_revision_page(request, revisions, serializers.NoteRevisionSerializer)
 
     @extend_schema(request=serializers.NoteSearchSerializer, responses=serializers.NoteSearchPageSerializer)
     @action(detail=False, methods=["post"], url_path="search")
     def search_notes(self, request: Request) -> Response:
-        """Search one patient's notes. It is a POST because the words are clinical text, and URLs are logged."""
+        """Search one patient's notes. It is a POST because URLs are logged, and the words are clinical."""
         search = parse_input(serializers.NoteSearchSerializer, request.data)
         notes, next_offset = queries.search_notes(
             patient_id=search["patient"], text=search["text"], offset=search["cursor"]
