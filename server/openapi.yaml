@@ -496,6 +496,416 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /finance-entries:
+    get:
+      operationId: finance_entries_list
+      description: The entries that were settled in `month`, and the pending ones
+        that are due in it.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: finance_entries_create
+      tags:
+      - finance-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-entries/{id}:
+    get:
+      operationId: finance_entries_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - finance-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: finance_entries_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - finance-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFinanceEntryRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: finance_entries_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - finance-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-entries/owed:
+    get:
+      operationId: finance_entries_owed_list
+      description: The pending income of one patient.
+      parameters:
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - finance-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-entries/receivable:
+    get:
+      operationId: finance_entries_receivable_list
+      description: All pending income, by due date.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - finance-entries
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFinanceEntryList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-reports:
+    get:
+      operationId: finance_reports_retrieve
+      description: The report's totals, what it lacks, and its latest delivery to
+        the accountant.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceReport'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-reports/csv:
+    get:
+      operationId: finance_reports_csv_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-reports/pdf:
+    get:
+      operationId: finance_reports_pdf_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-settings:
+    get:
+      operationId: finance_settings_retrieve
+      description: The Pix key and the accountant's address.
+      tags:
+      - finance-settings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: finance_settings_update
+      description: The Pix key and the accountant's address.
+      tags:
+      - finance-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinanceSettingsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-summary:
+    get:
+      operationId: finance_summary_retrieve
+      description: The figures of the monthly cards.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FinanceSummary'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-summary/patients:
+    get:
+      operationId: finance_summary_patients_list
+      description: The receivable of each patient who owes anything, most overdue
+        first.
+      tags:
+      - finance-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PatientBalance'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /finance-summary/sessions:
+    get:
+      operationId: finance_summary_sessions_list
+      description: The open sessions that the month's projection counts, in start
+        order.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        required: true
+      tags:
+      - finance-summary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ProjectedSession'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /formulations/{id}:
     get:
       operationId: formulations_retrieve
@@ -1317,6 +1727,197 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /packages:
+    post:
+      operationId: packages_create
+      description: Creating a package creates its monthly installments.
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}:
+    get:
+      operationId: packages_retrieve
+      description: Creating a package creates its monthly installments.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - packages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: packages_destroy
+      description: Creating a package creates its monthly installments.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - packages
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/close:
+    post:
+      operationId: packages_close_create
+      description: End the package early. One entry of `owed_amount` replaces its
+        pending installments.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - packages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackageClosingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/{id}/entries:
+    get:
+      operationId: packages_entries_list
+      description: The installments, and the balance of a package that was closed
+        early.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - packages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/finished:
+    get:
+      operationId: packages_finished_list
+      description: The packages that are used up or were closed early, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - packages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPackageList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages/open:
+    get:
+      operationId: packages_open_list
+      description: The packages with sessions left, oldest first.
+      tags:
+      - packages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /patients:
     get:
       operationId: patients_list
@@ -1476,6 +2077,186 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments:
+    get:
+      operationId: payments_list
+      description: The payments of one patient, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatientPaymentList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: payments_create
+      description: Creating a payment settles entries. Deleting it makes them pending
+        again.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPaymentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewPayment'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}:
+    patch:
+      operationId: payments_partial_update
+      description: Creating a payment settles entries. Deleting it makes them pending
+        again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPaymentRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: payments_destroy
+      description: Creating a payment settles entries. Deleting it makes them pending
+        again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}/entries:
+    get:
+      operationId: payments_entries_list
+      description: The entries that the payment settled.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FinanceEntry'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /payments/{id}/statement:
+    get:
+      operationId: payments_statement_retrieve
+      description: The patient's statement for reimbursement.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: includes_whole_month
+        schema:
+          type: boolean
+          default: false
+        description: Adds the patient's other payments of the same month.
+      tags:
+      - payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
         4XX:
           description: Refused request
           content:
@@ -1819,6 +2600,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /report-deliveries:
+    post:
+      operationId: report_deliveries_create
+      description: Creating a delivery e-mails the month's report to the accountant,
+        and returns the outcome.
+      tags:
+      - report-deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportDeliveryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportDelivery'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /risk-flags:
     get:
       operationId: risk_flags_list
@@ -2088,6 +2897,81 @@ paths:
               schema:
                 $ref: '#/components/schemas/Series'
           description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /session-charges:
+    post:
+      operationId: session_charges_create
+      description: Charge each session that has no charge. An open session is charged
+        in advance.
+      tags:
+      - session-charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSessionChargesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /session-charges/{id}:
+    get:
+      operationId: session_charges_retrieve
+      description: A session's entry or package use, by the session's id. Deleting
+        it never removes received money.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - session-charges
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionCharge'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: session_charges_destroy
+      description: A session's entry or package use, by the session's id. Deleting
+        it never removes received money.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - session-charges
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused request
           content:
@@ -2983,6 +3867,34 @@ components:
       - score
       - source
       - taken_at
+    CategoryTotal:
+      type: object
+      properties:
+        category:
+          enum:
+          - session
+          - package
+          - assessment
+          - supervision
+          - teaching
+          - rent
+          - utilities
+          - council_dues
+          - training
+          - supplies
+          - software
+          - accounting
+          - taxes
+          - other
+          type: string
+          x-spec-enum-id: 94da74c57710f87a
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - category
     Certificate:
       type: object
       properties:
@@ -3072,6 +3984,54 @@ components:
       - event_kind
       - id
       - occurred_at
+    EntryPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Ignored when the entry already has a payment.
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        is_locked:
+          type: boolean
+          readOnly: true
+      required:
+      - date
+      - id
+      - is_locked
+      - method
+    EntryPaymentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Ignored when the entry already has a payment.
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+      required:
+      - date
+      - id
+      - method
     ErrorBody:
       type: object
       properties:
@@ -3103,6 +4063,335 @@ components:
       - code
       - field
       - params
+    FinanceEntry:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 0051e97082791f1b
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        due_date:
+          type: string
+          format: date
+        category:
+          enum:
+          - session
+          - package
+          - assessment
+          - supervision
+          - teaching
+          - rent
+          - utilities
+          - council_dues
+          - training
+          - supplies
+          - software
+          - accounting
+          - taxes
+          - other
+          type: string
+          x-spec-enum-id: 94da74c57710f87a
+        description:
+          type: string
+          maxLength: 120
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        session:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        package:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        installment_number:
+          type: integer
+          readOnly: true
+          nullable: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/EntryPayment'
+          nullable: true
+          description: Null while the entry is pending.
+        status:
+          enum:
+          - pending
+          - received
+          - paid
+          type: string
+          x-spec-enum-id: 1ea7f9a29478318d
+          readOnly: true
+        session_start:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        session_status:
+          enum:
+          - scheduled
+          - confirmed
+          - reschedule_requested
+          - no_answer
+          - done
+          - missed
+          - cancelled
+          - null
+          type: string
+          x-spec-enum-id: 36095522e0ccba26
+          readOnly: true
+          nullable: true
+        installment_count:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - amount
+      - category
+      - description
+      - due_date
+      - id
+      - installment_count
+      - installment_number
+      - method
+      - package
+      - patient
+      - payment
+      - session
+      - session_start
+      - session_status
+      - status
+      - type
+    FinanceEntryRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 0051e97082791f1b
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        due_date:
+          type: string
+          format: date
+        category:
+          enum:
+          - session
+          - package
+          - assessment
+          - supervision
+          - teaching
+          - rent
+          - utilities
+          - council_dues
+          - training
+          - supplies
+          - software
+          - accounting
+          - taxes
+          - other
+          type: string
+          x-spec-enum-id: 94da74c57710f87a
+        description:
+          type: string
+          maxLength: 120
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/EntryPaymentRequest'
+          nullable: true
+          description: Null while the entry is pending.
+      required:
+      - amount
+      - category
+      - due_date
+      - id
+      - payment
+      - type
+    FinanceReport:
+      type: object
+      properties:
+        totals:
+          $ref: '#/components/schemas/ReportTotals'
+        patient_ids_without_cpf:
+          type: array
+          items:
+            type: string
+            format: uuid
+        last_delivery:
+          allOf:
+          - $ref: '#/components/schemas/ReportDelivery'
+          nullable: true
+      required:
+      - last_delivery
+      - patient_ids_without_cpf
+      - totals
+    FinanceSettings:
+      type: object
+      properties:
+        pix_key_type:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+          x-spec-enum-id: 84196fd358f807e2
+        pix_key:
+          type: string
+          maxLength: 77
+        pix_city:
+          type: string
+          maxLength: 60
+        accountant_email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        is_mail_available:
+          type: boolean
+          readOnly: true
+      required:
+      - accountant_email
+      - is_mail_available
+      - pix_city
+      - pix_key
+      - pix_key_type
+    FinanceSettingsRequest:
+      type: object
+      properties:
+        pix_key_type:
+          enum:
+          - cpf
+          - cnpj
+          - phone
+          - email
+          - random
+          type: string
+          x-spec-enum-id: 84196fd358f807e2
+        pix_key:
+          type: string
+          maxLength: 77
+        pix_city:
+          type: string
+          maxLength: 60
+        accountant_email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+      required:
+      - accountant_email
+      - pix_city
+      - pix_key
+      - pix_key_type
+    FinanceSummary:
+      type: object
+      properties:
+        received_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: Income whose payment date is in the month.
+        received_entry_count:
+          type: integer
+        receivable_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: All pending income, whatever its due date.
+        overdue_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: The part of the receivable that was due before today.
+        later_months_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: The part that is due after the month, and not overdue.
+        open_session_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: The month's open sessions with no entry and no package.
+        projected_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: Received, plus receivable, plus open sessions.
+        paid_expense_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        pending_expense_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: Pending expenses that are due in the month.
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+          description: Received, minus paid expenses.
+      required:
+      - balance
+      - later_months_amount
+      - open_session_amount
+      - overdue_amount
+      - paid_expense_amount
+      - pending_expense_amount
+      - projected_amount
+      - receivable_amount
+      - received_amount
+      - received_entry_count
     Formulation:
       type: object
       properties:
@@ -3315,6 +4604,76 @@ components:
           type: string
           format: date-time
           nullable: true
+    NewPayment:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+      required:
+      - date
+      - id
+      - method
+    NewPaymentRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        entry_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          writeOnly: true
+          maxItems: 1000
+          minItems: 1
+        session:
+          type: string
+          format: uuid
+          writeOnly: true
+          description: In place of `entry_ids`. A missing entry is created.
+      required:
+      - date
+      - id
+      - method
+    NewSessionChargesRequest:
+      type: object
+      properties:
+        session_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - session_ids
     NoteEditRequest:
       type: object
       properties:
@@ -3669,6 +5028,124 @@ components:
       - id
       - patient
       - start
+    Package:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        session_count:
+          type: integer
+          maximum: 200
+          minimum: 1
+        used_session_count:
+          type: integer
+          maximum: 200
+          minimum: 0
+          default: 0
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        installment_count:
+          type: integer
+          maximum: 12
+          minimum: 1
+        first_due_date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        closed_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - closed_date
+      - created_at
+      - first_due_date
+      - id
+      - installment_count
+      - method
+      - patient
+      - session_count
+      - total_amount
+      - used_session_count
+    PackageClosingRequest:
+      type: object
+      properties:
+        owed_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        due_date:
+          type: string
+          format: date
+      required:
+      - due_date
+      - owed_amount
+    PackageRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        session_count:
+          type: integer
+          maximum: 200
+          minimum: 1
+        used_session_count:
+          type: integer
+          maximum: 200
+          minimum: 0
+          default: 0
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        installment_count:
+          type: integer
+          maximum: 12
+          minimum: 1
+        first_due_date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+      required:
+      - first_due_date
+      - id
+      - installment_count
+      - patient
+      - session_count
+      - total_amount
     PaginatedAssessmentScoreList:
       type: object
       properties:
@@ -3676,6 +5153,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AssessmentScore'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedFinanceEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FinanceEntry'
         next_cursor:
           type: string
           nullable: true
@@ -3741,6 +5231,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Opinion'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedPackageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Package'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedPatientPaymentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientPayment'
         next_cursor:
           type: string
           nullable: true
@@ -3819,6 +5335,65 @@ components:
           - en
           type: string
           x-spec-enum-id: 4d3f00420126cb6b
+    PatchedFinanceEntryRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - income
+          - expense
+          type: string
+          x-spec-enum-id: 0051e97082791f1b
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        due_date:
+          type: string
+          format: date
+        category:
+          enum:
+          - session
+          - package
+          - assessment
+          - supervision
+          - teaching
+          - rent
+          - utilities
+          - council_dues
+          - training
+          - supplies
+          - software
+          - accounting
+          - taxes
+          - other
+          type: string
+          x-spec-enum-id: 94da74c57710f87a
+        description:
+          type: string
+          maxLength: 120
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/EntryPaymentRequest'
+          nullable: true
+          description: Null while the entry is pending.
     PatchedMeetingRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -3909,6 +5484,20 @@ components:
           maxLength: 120
         payer_cpf:
           type: string
+    PatchedPaymentRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
     PatchedReminderSettingsRequest:
       type: object
       properties:
@@ -4049,6 +5638,28 @@ components:
       - phone
       - recording_consent_date
       - reminders_enabled
+    PatientBalance:
+      type: object
+      properties:
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        owed_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        overdue_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        entry_count:
+          type: integer
+      required:
+      - entry_count
+      - overdue_amount
+      - owed_amount
+      - patient
     PatientLink:
       type: object
       properties:
@@ -4095,6 +5706,35 @@ components:
           nullable: true
       required:
       - expires_at
+    PatientPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        entry_count:
+          type: integer
+      required:
+      - amount
+      - date
+      - entry_count
+      - id
+      - method
     PatientRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -4154,6 +5794,38 @@ components:
       - id
       - name
       - phone
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        patient:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        date:
+          type: string
+          format: date
+        method:
+          enum:
+          - pix
+          - card
+          - cash
+          - transfer
+          type: string
+          x-spec-enum-id: eb5eac2f3722ebc5
+        is_locked:
+          type: boolean
+          readOnly: true
+      required:
+      - date
+      - id
+      - is_locked
+      - method
+      - patient
     PaymentEvent:
       type: object
       properties:
@@ -4280,6 +5952,27 @@ components:
       - observations
       - patient
       - plan
+    ProjectedSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date-time
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+      required:
+      - id
+      - patient
+      - price
+      - start
     RecordEvent:
       type: object
       properties:
@@ -4627,6 +6320,82 @@ components:
       required:
       - kind
       - sent_at
+    ReportDelivery:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+        recipient:
+          type: string
+          format: email
+          readOnly: true
+        outcome:
+          enum:
+          - sent
+          - address_refused
+          - failed
+          type: string
+          x-spec-enum-id: d7dd2087d1b9eb8e
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - month
+      - outcome
+      - recipient
+    ReportDeliveryRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        month:
+          type: string
+          pattern: ^\d{4}-\d{1,2}$
+      required:
+      - id
+      - month
+    ReportTotals:
+      type: object
+      properties:
+        income_categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+        expense_categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+        income_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        expense_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+        balance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
+      required:
+      - balance
+      - expense_amount
+      - expense_categories
+      - income_amount
+      - income_categories
     RepriceRequest:
       type: object
       properties:
@@ -5037,6 +6806,21 @@ components:
       - series_session_count
       - start
       - status
+    SessionCharge:
+      type: object
+      properties:
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/FinanceEntry'
+          nullable: true
+        package:
+          allOf:
+          - $ref: '#/components/schemas/Package'
+          nullable: true
+          description: For an open session, the package that covers it.
+      required:
+      - entry
+      - package
     SessionEvent:
       type: object
       properties:

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from enquadre.agenda.session_services import cancel_open_sessions, publish_session_changes
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.finances.session_charges import update_advance_charges
 from enquadre.patient_links.models import PatientLink
 from enquadre.patient_links.services import revoke_links
 from enquadre.patients.models import Patient
@@ -30,5 +31,7 @@ def restore_patient(patient: Patient) -> None:
 def reprice_future_sessions(patient: Patient, *, price: Decimal) -> None:
     """Set `price` on the future sessions and on series renewals. What is free of charge stays free."""
     Series.objects.filter(patient=patient, price__isnull=False).update(price=price)
-    get_future_sessions().filter(patient=patient, price__isnull=False).update(price=price)
+    sessions = get_future_sessions().filter(patient=patient, price__isnull=False)
+    sessions.update(price=price)
+    update_advance_charges(sessions, changed_fields=["price"])
     publish_session_changes([])

@@ -7,6 +7,8 @@ from django.utils import timezone
 
 from enquadre.core.errors import ConflictError
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.finances import session_charges
+from enquadre.finances.resources import FINANCE_RESOURCES
 from enquadre.reminders.tasks import enqueue_immediate_reminders
 from enquadre.scheduling.models import Series, Session
 from enquadre.scheduling.queries import lock_following_sessions
@@ -17,7 +19,7 @@ from enquadre.scheduling.statuses import SessionStatus
 
 def publish_session_changes(sessions: Sequence[Session]) -> None:
     enqueue_immediate_reminders(session for session in sessions if session.status == SessionStatus.SCHEDULED)
-    broadcast_invalidation("sessions", "series", "reminders")
+    broadcast_invalidation("sessions", "series", "reminders", *FINANCE_RESOURCES)
 
 
 def create_session(values: dict[str, Any]) -> Session:
@@ -50,18 +52,27 @@ def edit_session(session: Session, values: dict[str, Any], *, includes_following
         set_following_session_fields(session, values) if includes_following and session.series_id else []
     )
     set_session_fields(session, values)
+    session_charges.update_advance_charges([session, *following_sessions], changed_fields=values.keys())
     publish_session_changes([session, *following_sessions])
 
 
 def change_session_status(session: Session, status: SessionStatus) -> None:
+    if status == session.status:
+        # A replay must not bring back a charge that was waived since, nor delete one that was added.
+        return
     set_session_status(session, status)
+    if status == SessionStatus.DONE:
+        session_charges.charge_closed_session(session)
+    elif status == SessionStatus.CANCELLED:
+        session_charges.delete_pending_session_entries([session])
     publish_session_changes([session])
 
 
 def cancel_open_sessions(sessions: Sequence[Session]) -> None:
-    for session in sessions:
-        if session.is_open:
-            set_session_status(session, SessionStatus.CANCELLED)
+    open_sessions = [session for session in sessions if session.is_open]
+    for session in open_sessions:
+        set_session_status(session, SessionStatus.CANCELLED)
+    session_charges.delete_pending_session_entries(open_sessions)
     publish_session_changes(sessions)
 
 
@@ -73,6 +84,7 @@ def end_series_after(session: Session) -> None:
 
 
 def reopen_sessions(sessions: Sequence[Session]) -> None:
+    session_charges.reverse_closing_charges([session for session in sessions if not session.is_open])
     for session in sessions:
         restore_previous_status(session)
     publish_session_changes(sessions)

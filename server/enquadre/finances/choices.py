@@ -12,6 +12,12 @@ class EntryStatus(models.TextChoices):
     PAID = "paid"
 
 
+SETTLED_STATUSES: dict[str, EntryStatus] = {
+    EntryType.INCOME: EntryStatus.RECEIVED,
+    EntryType.EXPENSE: EntryStatus.PAID,
+}
+
+
 class PaymentMethod(models.TextChoices):
     PIX = "pix"
     CARD = "card"

@@ -3,6 +3,7 @@ from django.db import models
 from enquadre.core.encryption import EncryptedTextField
 from enquadre.core.models import AccountOwnedModel
 from enquadre.finances.choices import (
+    SETTLED_STATUSES,
     Category,
     DeliveryOutcome,
     EntryStatus,
@@ -53,8 +54,8 @@ class Package(AccountOwnedModel):
         ]
 
     @property
-    def is_open(self) -> bool:
-        return self.closed_date is None and self.used_session_count < self.session_count
+    def remaining_session_count(self) -> int:
+        return self.session_count - self.used_session_count
 
 
 class PackageUse(AccountOwnedModel):
@@ -123,9 +124,7 @@ class FinanceEntry(AccountOwnedModel):
 
     @property
     def status(self) -> EntryStatus:
-        if self.payment_id is None:
-            return EntryStatus.PENDING
-        return EntryStatus.RECEIVED if self.type == EntryType.INCOME else EntryStatus.PAID
+        return EntryStatus.PENDING if self.payment_id is None else SETTLED_STATUSES[self.type]
 
 
 class ReportDelivery(AccountOwnedModel):

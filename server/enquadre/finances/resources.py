@@ -1,2 +1,15 @@
-# The API resources that any change to an entry, a payment or a package can affect.
-FINANCE_RESOURCES = ("finance-entries", "finance-summary", "payments", "packages", "session-charges")
+from enquadre.core.invalidation import broadcast_invalidation
+
+# The API resources that a change to an entry, a payment, a package or a session can affect.
+FINANCE_RESOURCES = (
+    "finance-entries",
+    "finance-reports",
+    "finance-summary",
+    "packages",
+    "payments",
+    "session-charges",
+)
+
+
+def publish_finance_changes() -> None:
+    broadcast_invalidation(*FINANCE_RESOURCES)

@@ -53,7 +53,8 @@ class FinanceEntryFactory(factory.django.DjangoModelFactory):
 
     class Params:
         has_session = factory.Trait(
-            session=factory.SubFactory(SessionFactory, patient=factory.SelfAttribute("..patient"))
+            session=factory.SubFactory(SessionFactory, patient=factory.SelfAttribute("..patient")),
+            id=factory.SelfAttribute("session.id"),
         )
         is_expense = factory.Trait(type=EntryType.EXPENSE, category=Category.RENT, patient=None)
 
