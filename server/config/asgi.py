@@ -7,6 +7,8 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+# ASGI runs queries in short-lived threads, which would leak persistent connections.
+os.environ["DATABASE_CONN_MAX_AGE"] = "0"
 django.setup()
 
 from enquadre.accounts.consumers import InvalidationConsumer  # noqa: E402

@@ -37,5 +37,7 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["*", "authorization"]
 CORS_EXPOSE_HEADERS = ["*"]
 
-CELERY_BEAT_SCHEDULER = "celery.beat.Scheduler"
+# Development data is not confidential, and an exception's message helps with debugging.
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
+
 EMAIL_BACKEND = "dev.mail.backend.InboxEmailBackend"

@@ -4,6 +4,7 @@ from config.settings.api import *
 from config.settings.base import *
 from config.settings.google_calendar import *
 from config.settings.jobs import *
+from config.settings.logs import *
 from config.settings.nfse import *
 from config.settings.transcription import *
 from config.settings.web import *

@@ -2,17 +2,37 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from cryptography.fernet import Fernet
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes Django's generic classes subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
 
+
+def get_required_variable(name: str) -> str:
+    value: str = env.str(name, default="")
+    if not value:
+        raise ImproperlyConfigured(f"Set the {name} environment variable")
+    return value
+
+
+def parse_encryption_keys(text: str) -> list[str]:
+    keys = [key.strip() for key in text.split(",")]
+    for index, key in enumerate(keys):
+        try:
+            Fernet(key)
+        except ValueError as error:
+            raise ImproperlyConfigured(f"ENCRYPTION_KEYS[{index}] is invalid: {error}") from None
+    return keys
+
+
 BASE_DIR = Path(__file__).resolve().parents[2]
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = get_required_variable("SECRET_KEY")
 # Fernet keys. The first encrypts; all decrypt.
-ENCRYPTION_KEYS: list[str] = env.list("ENCRYPTION_KEYS")
+ENCRYPTION_KEYS = parse_encryption_keys(get_required_variable("ENCRYPTION_KEYS"))
 
 INSTALLED_APPS = [
     # Without autodiscovery, so the admin has only the models that enquadre.accounts.admin registers.
@@ -49,7 +69,7 @@ INSTALLED_APPS = [
 
 DATABASES = {
     "default": {
-        **env.db_url("DATABASE_URL"),
+        **env.db_url_config(get_required_variable("DATABASE_URL")),
         "CONN_MAX_AGE": env.int("DATABASE_CONN_MAX_AGE", default=600),
         "CONN_HEALTH_CHECKS": True,
     }
@@ -85,12 +105,3 @@ DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=EMAIL_HOST_USER)
 
 NOTIFIER = "enquadre.notifications.stored_notifier.StoredNotifier"
 SUBSCRIPTION_STATUS = "enquadre.accounts.subscriptions.StoredSubscriptionStatus"
-
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
-}

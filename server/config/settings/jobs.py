@@ -1,11 +1,13 @@
-from config.settings.base import DATABASES, env
+from config.settings.base import DATABASES, get_required_variable
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = get_required_variable("REDIS_URL")
 # Installations that share a Redis server are separated by their database name.
 REDIS_PREFIX = f"{DATABASES['default']['NAME']}:"
 # A frozen Redis must not block a request.
 REDIS_TIMEOUTS = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
 
+# Scans read their schedule from PostgreSQL, so beat needs no state file.
+CELERY_BEAT_SCHEDULER = "celery.beat.Scheduler"
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "global_keyprefix": REDIS_PREFIX, "max_retries": 0}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None

@@ -2,16 +2,17 @@ from urllib.parse import urlsplit
 
 from csp.constants import NONE, SELF
 
-from config.settings.base import BASE_DIR, env
+from config.settings.base import BASE_DIR, env, get_required_variable
 
 # Origin of the links that patients receive, without a trailing slash.
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+PUBLIC_URL = get_required_variable("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[urlsplit(PUBLIC_URL).hostname])
 
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
 MIDDLEWARE = [
+    "enquadre.core.probes.answer_probes",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -61,6 +62,8 @@ CONTENT_SECURITY_POLICY = {
 
 CSRF_COOKIE_SECURE = True
 SESSION_COOKIE_SECURE = True
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_SSL_REDIRECT = True
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if env.int("PROXY_COUNT", default=0) else None
