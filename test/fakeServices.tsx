@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { TextInput } from 'react-native';
 
+import { CIPHER_OVERHEAD_BYTE_COUNT } from '@/services/cipher';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import type { Services } from '@/services/Services';
 
+import { FakeAudioFiles, FakeAudioRecorder } from './fakeAudio';
 import { FakeServer } from './FakeServer';
 
 export function createMemoryStorage() {
@@ -28,6 +30,10 @@ const fakeCipher: Services['cipher'] = {
     }
     return text.slice(key.length);
   },
+  encryptBytes: async (_, plaintext) =>
+    Buffer.concat([plaintext, Buffer.alloc(CIPHER_OVERHEAD_BYTE_COUNT)]).reverse(),
+  decryptBytes: async (_, ciphertext) =>
+    Buffer.from(ciphertext.subarray(CIPHER_OVERHEAD_BYTE_COUNT)).reverse(),
 };
 
 function FakePicker({ value, onChange }: DateTimePickerProps) {
@@ -35,7 +41,10 @@ function FakePicker({ value, onChange }: DateTimePickerProps) {
 }
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  const audioFiles = new FakeAudioFiles();
   return {
+    audioFiles,
+    audioRecorder: new FakeAudioRecorder(audioFiles),
     authBrowser: { createReturnUrl: (path) => `enquadre://${path}`, openAuthSession: jest.fn() },
     cipher: fakeCipher,
     dateTimePicker: { presentation: 'dialog', Picker: FakePicker },

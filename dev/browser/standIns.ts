@@ -1,14 +1,16 @@
 import './preview.css';
 
+import type { Services } from '@/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Services } from '@/services/Services';
-
+import { browserAudioFiles, browserAudioRecorder } from './audio';
 import { browserDateTimePicker } from './dateTimePicker';
 import { browserFilePicker, browserSharing } from './files';
 
 /** Replaces the device services that have no browser implementation. */
 export const browserStandIns: Partial<Services> = {
+  audioFiles: browserAudioFiles,
+  audioRecorder: browserAudioRecorder,
   dateTimePicker: browserDateTimePicker,
   filePicker: browserFilePicker,
   sharing: browserSharing,

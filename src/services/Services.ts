@@ -2,6 +2,8 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
+import type { AudioFiles } from './audioFiles';
+import type { AudioRecorder } from './audioRecorder';
 import type { AuthBrowser } from './authBrowser';
 import type { Cipher } from './cipher';
 import type { DateTimePickerService } from './dateTimePicker';
@@ -15,6 +17,8 @@ import type { SystemAppearance } from './systemAppearance';
 
 /** Everything that the app needs from the device. The entry point hands it to `App`. */
 export type Services = {
+  audioFiles: AudioFiles;
+  audioRecorder: AudioRecorder;
   authBrowser: AuthBrowser;
   cipher: Cipher;
   dateTimePicker: DateTimePickerService;

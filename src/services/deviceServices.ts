@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { deviceAudioFiles } from './audioFiles';
+import { deviceAudioRecorder } from './audioRecorder';
 import { deviceAuthBrowser } from './authBrowser';
 import { deviceCipher } from './cipher';
 import { deviceDateTimePicker } from './dateTimePicker';
@@ -14,6 +16,8 @@ import { deviceSystemAppearance } from './systemAppearance';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    audioFiles: deviceAudioFiles,
+    audioRecorder: deviceAudioRecorder,
     authBrowser: deviceAuthBrowser,
     cipher: deviceCipher,
     dateTimePicker: deviceDateTimePicker,

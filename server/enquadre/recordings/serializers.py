@@ -16,7 +16,7 @@ class SummarySerializer(serializers.Serializer[Any]):
 
     def validate(self, attrs: dict[str, str]) -> dict[str, str]:
         if not any(attrs.values()):
-            raise serializers.ValidationError({"complaint": "One field must have text"}, code="empty_note")
+            raise serializers.ValidationError({"complaint": "One field must have text"}, code="note_empty")
         return attrs
 
 

@@ -17,6 +17,7 @@ import { useToast } from '../overlays/ToastProvider';
 import { useDialogs } from '../overlays/useDialogs';
 import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
+import type { IconName } from '../ui/Icon';
 import type { TitleText } from '../ui/SplitTitle';
 
 /** Returned by `onSubmit` when the user backed out of a question, so the form stays open. */
@@ -26,6 +27,7 @@ type FormScreenProps<Values extends FieldValues> = {
   form: UseFormReturn<Values>;
   title: TitleText;
   submitLabel: string;
+  submitIcon?: IconName;
   /** A rejection is shown on the form, which keeps its values. */
   onSubmit: (values: Values) => Promise<unknown>;
   /** Shown as a toast after a successful submit. */
@@ -34,7 +36,10 @@ type FormScreenProps<Values extends FieldValues> = {
   onSubmitted?: () => void;
   /** Set it when a stored draft keeps the input, so that leaving needs no question. */
   keepsDraft?: boolean;
+  exit?: 'back' | 'close';
   headerButtons?: ReactNode;
+  /** Pinned under the header. */
+  toolbar?: ReactNode;
   children: ReactNode;
 };
 
@@ -42,11 +47,14 @@ export function FormScreen<Values extends FieldValues>({
   form,
   title,
   submitLabel,
+  submitIcon,
   onSubmit,
   successMessage,
   onSubmitted,
   keepsDraft,
+  exit = 'close',
   headerButtons,
+  toolbar,
   children,
 }: FormScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
@@ -96,9 +104,10 @@ export function FormScreen<Values extends FieldValues>({
 
   return (
     <Screen glow="warm">
-      <ScreenHeader title={title} exit="close">
+      <ScreenHeader title={title} exit={exit}>
         {headerButtons}
       </ScreenHeader>
+      {toolbar}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
@@ -114,7 +123,12 @@ export function FormScreen<Values extends FieldValues>({
           {Object.keys(errors).length > 0 && (
             <Banner tone="danger" message={errors.root?.message ?? t('errors.invalid_input')} />
           )}
-          <ActionButton label={submitLabel} isBusy={isSubmitting || isSubmitted} onPress={submitForm} />
+          <ActionButton
+            label={submitLabel}
+            icon={submitIcon}
+            isBusy={isSubmitting || isSubmitted}
+            onPress={submitForm}
+          />
         </ScreenFooter>
       </KeyboardStickyView>
     </Screen>

@@ -1,3 +1,6 @@
-export function useUnsentRecordings(): { recordingCount: number; eraseRecordings: () => Promise<void> } {
+export function useUnsentRecordings(): {
+  recordingCount: number;
+  eraseRecordings: (patientId?: string) => Promise<void>;
+} {
   return { recordingCount: 0, eraseRecordings: () => Promise.resolve() };
 }
