@@ -11,7 +11,7 @@ from enquadre.core import invalidation
 from enquadre.core.account_scope import activate_account_scope
 from test.factories.accounts import AccountFactory
 
-pytest_plugins = ["test.clock", "test.message_channel"]
+pytest_plugins = ["test.clock", "test.message_channel", "test.sefin_stub"]
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis.settings.load_profile("seeded")

@@ -496,6 +496,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /cities:
+    get:
+      operationId: cities_list
+      description: The 30 best matches among Brazil's municipalities.
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+        required: true
+      tags:
+      - cities
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/City'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /finance-entries:
     get:
       operationId: finance_entries_list
@@ -1065,6 +1095,253 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Holiday'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices:
+    get:
+      operationId: invoices_list
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvoiceSummaryList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: invoices_create
+      description: Issue the documents that the payments lack, and return only those.
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceIssueRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IssuedInvoices'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}:
+    get:
+      operationId: invoices_retrieve
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/cancel:
+    post:
+      operationId: invoices_cancel_create
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceCancellationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/outcome:
+    post:
+      operationId: invoices_outcome_create
+      description: Record what happened to a receipt, or to an NFS-e that was issued
+        elsewhere.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceOutcomeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/pdf:
+    get:
+      operationId: invoices_pdf_retrieve
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/retry:
+    post:
+      operationId: invoices_retry_create
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/{id}/xml:
+    get:
+      operationId: invoices_xml_retrieve
+      description: NFS-e and health receipts, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - invoices
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/xml:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invoices/preview:
+    post:
+      operationId: invoices_preview_create
+      description: The documents of both kinds that the payments lack, and the data
+        missing for them.
+      tags:
+      - invoices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentSelectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePreview'
           description: ''
         4XX:
           description: Refused request
@@ -2253,6 +2530,136 @@ paths:
         '200':
           content:
             application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /receipt-files:
+    get:
+      operationId: receipt_files_list
+      description: The files that have receipts waiting for import, oldest first.
+      tags:
+      - receipt-files
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WaitingReceiptFile'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /receipt-files/{id}:
+    get:
+      operationId: receipt_files_retrieve
+      description: Files to import into Receita Saúde.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - receipt-files
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptFile'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /receipt-files/{id}/confirm-import:
+    post:
+      operationId: receipt_files_confirm_import_create
+      description: Files to import into Receita Saúde.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - receipt-files
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /receipt-files/{id}/email:
+    post:
+      operationId: receipt_files_email_create
+      description: Files to import into Receita Saúde.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - receipt-files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptFileEmailRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /receipt-files/{id}/export:
+    post:
+      operationId: receipt_files_export_create
+      description: Files to import into Receita Saúde.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - receipt-files
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
               schema:
                 type: string
                 format: binary
@@ -3492,6 +3899,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /tax-settings:
+    get:
+      operationId: tax_settings_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - tax-settings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: tax_settings_update
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - tax-settings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaxSettingsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxSettings'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /uncovered-payments:
+    get:
+      operationId: uncovered_payments_list
+      description: Received income that lacks an NFS-e or a health receipt.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+          minLength: 1
+        description: The document that is lacking. The default is either.
+      tags:
+      - uncovered-payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUncoveredPaymentList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /uncovered-payments/ids:
+    get:
+      operationId: uncovered_payments_ids_retrieve
+      description: The ids of the latest 5,000, which is the most that one request
+        can issue.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+          minLength: 1
+        description: The document that is lacking. The default is either.
+      tags:
+      - uncovered-payments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSelection'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     Account:
@@ -3940,6 +4467,19 @@ components:
       required:
       - file
       - password
+    City:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        state:
+          type: string
+      required:
+      - code
+      - name
+      - state
     CredentialsRequest:
       type: object
       properties:
@@ -4484,6 +5024,337 @@ components:
       - date
       - is_optional
       - name
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+        state:
+          enum:
+          - queued
+          - issued
+          - rejected
+          - cancelling
+          - cancelled
+          type: string
+          x-spec-enum-id: 8d72076624176885
+        is_external:
+          type: boolean
+        number:
+          type: string
+          maxLength: 20
+        payer_name:
+          type: string
+          maxLength: 120
+        patient_name:
+          type: string
+          maxLength: 120
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        error_reason:
+          enum:
+          - cancellation_not_allowed
+          - certificate
+          - city_not_supported
+          - customer_cpf
+          - import_failed
+          - issuer_not_registered
+          - municipal_registration
+          - series_in_use
+          - service_unavailable
+          - tax_codes
+          - tax_regime
+          - other
+          - ''
+          type: string
+          x-spec-enum-id: 2a4cd29d749db9d6
+        receipt_file:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        payments:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        payer_cpf:
+          type: string
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        patient_cpf:
+          type: string
+        description:
+          type: string
+        access_key:
+          type: string
+          maxLength: 50
+        error_detail:
+          type: string
+        cancellation_reason:
+          enum:
+          - issuing_error
+          - service_not_provided
+          - other
+          - ''
+          type: string
+          x-spec-enum-id: 95e21b8416b2d8b4
+        cancellation_note:
+          type: string
+      required:
+      - access_key
+      - amount
+      - cancellation_note
+      - cancellation_reason
+      - created_at
+      - date
+      - description
+      - error_detail
+      - error_reason
+      - id
+      - is_external
+      - kind
+      - number
+      - patient
+      - patient_cpf
+      - patient_name
+      - payer_cpf
+      - payer_name
+      - payments
+      - receipt_file
+      - state
+    InvoiceCancellationRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - issuing_error
+          - service_not_provided
+          - other
+          type: string
+          x-spec-enum-id: 95e21b8416b2d8b4
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - reason
+    InvoiceDraft:
+      type: object
+      properties:
+        kind:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+        payer_name:
+          type: string
+        patient_name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        payment_count:
+          type: integer
+          readOnly: true
+      required:
+      - amount
+      - date
+      - kind
+      - patient_name
+      - payer_name
+      - payment_count
+    InvoiceIssueRequest:
+      type: object
+      properties:
+        payment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        kinds:
+          type: array
+          items:
+            enum:
+            - nfse
+            - health_receipt
+            type: string
+            x-spec-enum-id: 562187e6b2ed629e
+          maxItems: 2
+          minItems: 1
+        is_external:
+          type: boolean
+          description: Only records that the documents were issued elsewhere.
+      required:
+      - kinds
+      - payment_ids
+    InvoiceMissingItem:
+      type: object
+      properties:
+        kind:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+        requirement:
+          enum:
+          - gateway
+          - tax_settings
+          - certificate
+          - certificate_renewal
+          - account_cpf
+          - cpf
+          - guardian_cpf
+          - payer_cpf
+          type: string
+          x-spec-enum-id: 865e07af2f443d47
+        patient_id:
+          type: string
+          format: uuid
+          nullable: true
+        person_name:
+          type: string
+      required:
+      - kind
+      - patient_id
+      - person_name
+      - requirement
+    InvoiceOutcomeRequest:
+      type: object
+      properties:
+        outcome:
+          enum:
+          - rejected
+          - issued_elsewhere
+          - cancelled
+          type: string
+          x-spec-enum-id: e015db5f169bbec1
+      required:
+      - outcome
+    InvoicePreview:
+      type: object
+      properties:
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceDraft'
+        missing_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceMissingItem'
+      required:
+      - drafts
+      - missing_items
+    InvoiceSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - nfse
+          - health_receipt
+          type: string
+          x-spec-enum-id: 562187e6b2ed629e
+        state:
+          enum:
+          - queued
+          - issued
+          - rejected
+          - cancelling
+          - cancelled
+          type: string
+          x-spec-enum-id: 8d72076624176885
+        is_external:
+          type: boolean
+        number:
+          type: string
+          maxLength: 20
+        payer_name:
+          type: string
+          maxLength: 120
+        patient_name:
+          type: string
+          maxLength: 120
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        date:
+          type: string
+          format: date
+        error_reason:
+          enum:
+          - cancellation_not_allowed
+          - certificate
+          - city_not_supported
+          - customer_cpf
+          - import_failed
+          - issuer_not_registered
+          - municipal_registration
+          - series_in_use
+          - service_unavailable
+          - tax_codes
+          - tax_regime
+          - other
+          - ''
+          type: string
+          x-spec-enum-id: 2a4cd29d749db9d6
+        receipt_file:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - created_at
+      - date
+      - error_reason
+      - id
+      - is_external
+      - kind
+      - number
+      - patient_name
+      - payer_name
+      - receipt_file
+      - state
+    IssuedInvoices:
+      type: object
+      properties:
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+      required:
+      - invoices
     LastPlan:
       type: object
       properties:
@@ -5185,6 +6056,19 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedInvoiceSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedMeetingList:
       type: object
       properties:
@@ -5283,6 +6167,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SupervisionCase'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
+    PaginatedUncoveredPaymentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UncoveredPayment'
         next_cursor:
           type: string
           nullable: true
@@ -5851,6 +6748,28 @@ components:
       - event_kind
       - id
       - occurred_at
+    PaymentSelection:
+      type: object
+      properties:
+        payment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+      required:
+      - payment_ids
+    PaymentSelectionRequest:
+      type: object
+      properties:
+        payment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+      required:
+      - payment_ids
     ProgressNote:
       type: object
       properties:
@@ -5973,6 +6892,61 @@ components:
       - patient
       - price
       - start
+    ReceiptFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        year:
+          type: integer
+        filename:
+          type: string
+        exported_at:
+          type: string
+          format: date-time
+          nullable: true
+        receipts:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+        recipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptFileRecipient'
+      required:
+      - exported_at
+      - filename
+      - id
+      - receipts
+      - recipients
+      - year
+    ReceiptFileEmailRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - accountant
+          type: string
+          x-spec-enum-id: 94d01539215e1f7f
+      required:
+      - role
+    ReceiptFileRecipient:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - accountant
+          type: string
+          x-spec-enum-id: 94d01539215e1f7f
+        address:
+          type: string
+          format: email
+      required:
+      - address
+      - role
     RecordEvent:
       type: object
       properties:
@@ -7068,6 +8042,176 @@ components:
       - id
       - members
       - name
+    TaxSettings:
+      type: object
+      description: '`city_code` is empty until the settings are first saved.'
+      properties:
+        city_code:
+          type: string
+          maxLength: 7
+        city_name:
+          type: string
+          readOnly: true
+        regime:
+          enum:
+          - individual
+          - self_employed
+          - simples
+          type: string
+          x-spec-enum-id: ee626672d7d10cc2
+        cnpj:
+          type: string
+          maxLength: 30
+        municipal_registration:
+          type: string
+          maxLength: 15
+        national_service_code:
+          type: string
+          pattern: ^([0-9]{6})?$
+          maxLength: 6
+        municipal_service_code:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        nbs_code:
+          type: string
+          pattern: ^([0-9]{9})?$
+          maxLength: 9
+        ibs_cbs_code:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{6})?$
+            maxLength: 6
+          - type: string
+            maxLength: 0
+        federal_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        municipal_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        simples_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        dps_series:
+          type: integer
+          maximum: 49999
+          minimum: 1
+      required:
+      - city_code
+      - city_name
+      - cnpj
+      - dps_series
+      - federal_tax_percent
+      - ibs_cbs_code
+      - municipal_registration
+      - municipal_service_code
+      - municipal_tax_percent
+      - national_service_code
+      - nbs_code
+      - regime
+      - simples_tax_percent
+    TaxSettingsRequest:
+      type: object
+      description: '`city_code` is empty until the settings are first saved.'
+      properties:
+        city_code:
+          type: string
+          minLength: 1
+          maxLength: 7
+        regime:
+          enum:
+          - individual
+          - self_employed
+          - simples
+          type: string
+          x-spec-enum-id: ee626672d7d10cc2
+        cnpj:
+          type: string
+          maxLength: 30
+        municipal_registration:
+          type: string
+          maxLength: 15
+        national_service_code:
+          type: string
+          minLength: 1
+          pattern: ^([0-9]{6})?$
+          maxLength: 6
+        municipal_service_code:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{3})?$
+            maxLength: 3
+          - type: string
+            maxLength: 0
+        nbs_code:
+          type: string
+          minLength: 1
+          pattern: ^([0-9]{9})?$
+          maxLength: 9
+        ibs_cbs_code:
+          oneOf:
+          - type: string
+            pattern: ^([0-9]{6})?$
+            maxLength: 6
+          - type: string
+            maxLength: 0
+        federal_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        municipal_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        simples_tax_percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        dps_series:
+          type: integer
+          maximum: 49999
+          minimum: 1
+      required:
+      - city_code
+      - regime
+    UncoveredPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        has_nfse:
+          type: boolean
+        has_health_receipt:
+          type: boolean
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+        session_count:
+          type: integer
+      required:
+      - amount
+      - date
+      - has_health_receipt
+      - has_nfse
+      - id
+      - patient
+      - session_count
     UnreadCount:
       type: object
       properties:
@@ -7102,6 +8246,20 @@ components:
       - next_start
       - patient
       - session_count
+    WaitingReceiptFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        year:
+          type: integer
+        receipt_count:
+          type: integer
+      required:
+      - id
+      - receipt_count
+      - year
   securitySchemes:
     tokenAuth:
       type: apiKey

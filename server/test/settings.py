@@ -17,3 +17,6 @@ GOOGLE_CLIENT_ID = ""
 
 WHATSAPP_APP_SECRET = "test-secret"
 MESSAGE_CHANNEL = "test.message_channel.FakeMessageChannel"
+
+# A worker process gets the local stub's address from the environment; no test may reach any other.
+NFSE_API_URL = NFSE_API_URL if NFSE_API_URL.startswith("https://127.0.0.1:") else ""

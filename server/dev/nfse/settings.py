@@ -1,1 +1,2 @@
-"""Hands the stand-in to the dev server."""
+INVOICE_GATEWAY = "dev.nfse.gateway.SimulatedGateway"
+NFSE_IS_PRODUCTION = False

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.nfse.views import show_invoices
+
+urlpatterns = [path("dev/nfse", show_invoices)]
