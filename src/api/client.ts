@@ -15,14 +15,10 @@ const REQUEST_TIMEOUT_MS = 30_000;
 type Authorization = { token: string; onAccessFailure: (failure: AccessFailure) => void };
 
 async function fetchWithTimeout(network: Network, request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await network.fetch(request, { signal: controller.signal });
+    return await network.fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
   } catch (cause) {
     throw new NetworkError(`${request.method} request got no response`, { cause });
-  } finally {
-    clearTimeout(timer);
   }
 }
 

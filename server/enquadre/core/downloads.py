@@ -13,5 +13,4 @@ def describe_download(media_type: str) -> dict[tuple[int, str], OpenApiTypes]:
 
 
 def build_download_response(content: bytes, media_type: str) -> HttpResponse:
-    headers = {"Cache-Control": "no-store", "Content-Disposition": "attachment"}
-    return HttpResponse(content, content_type=media_type, headers=headers)
+    return HttpResponse(content, content_type=media_type, headers={"Content-Disposition": "attachment"})

@@ -10,7 +10,6 @@ from django.shortcuts import render
 from django.utils import timezone, translation
 from django.utils.decorators import method_decorator
 from django.views import View
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 
 from enquadre.accounts.models import Account
@@ -22,7 +21,7 @@ from enquadre.patient_links.models import LinkPurpose, LinkState, PatientLink
 
 
 # The secret in the URL is the only credential, so a cross-site request has no cookie to abuse.
-@method_decorator([csrf_exempt, never_cache], name="dispatch")
+@method_decorator(csrf_exempt, name="dispatch")
 class OpenLinkView(View, ABC):
     """A page behind a link. A link that is unknown or no longer open gets a notice instead."""
 
