@@ -430,6 +430,89 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /calendar:
+    get:
+      operationId: calendar_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - calendar
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarStatus'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: calendar_destroy
+      description: Disconnect. The calendar and its events stay in Google.
+      tags:
+      - calendar
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /calendar/authorization:
+    post:
+      operationId: calendar_authorization_create
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - calendar
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CalendarAuthorizationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarAuthorization'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /calendar/sync:
+    post:
+      operationId: calendar_sync_create
+      description: Start a sync in the background.
+      tags:
+      - calendar
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /certificate:
     get:
       operationId: certificate_retrieve
@@ -2188,6 +2271,128 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Package'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patient-import:
+    post:
+      operationId: patient_import_create
+      description: Create the new patients of a CSV or XLSX. A replay finds only duplicates.
+      parameters:
+      - in: query
+        name: has_reminder_consent
+        schema:
+          type: boolean
+          default: false
+        description: The user confirms that these patients agreed to WhatsApp reminders.
+      - in: query
+        name: is_month_first
+        schema:
+          type: boolean
+          nullable: true
+        description: The default is false, unless the dates prove otherwise.
+      - in: query
+        name: mapping
+        schema:
+          type: array
+          items:
+            enum:
+            - name
+            - last_name
+            - phone
+            - area_code
+            - birth_date
+            - email
+            - cpf
+            - default_price
+            - notes
+            - guardian_name
+            - guardian_phone
+            - guardian_cpf
+            - ignored
+            type: string
+            x-spec-enum-id: 59aae76fd45ead6a
+          maxItems: 100
+        description: The field of each column, in order. The default comes from the
+          headers.
+      tags:
+      - patient-import
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /patient-import/preview:
+    post:
+      operationId: patient_import_preview_create
+      description: Report what importing a CSV or XLSX would do, and change nothing.
+      parameters:
+      - in: query
+        name: is_month_first
+        schema:
+          type: boolean
+          nullable: true
+        description: The default is false, unless the dates prove otherwise.
+      - in: query
+        name: mapping
+        schema:
+          type: array
+          items:
+            enum:
+            - name
+            - last_name
+            - phone
+            - area_code
+            - birth_date
+            - email
+            - cpf
+            - default_price
+            - notes
+            - guardian_name
+            - guardian_phone
+            - guardian_cpf
+            - ignored
+            type: string
+            x-spec-enum-id: 59aae76fd45ead6a
+          maxItems: 100
+        description: The field of each column, in order. The default comes from the
+          headers.
+      tags:
+      - patient-import
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportPreview'
           description: ''
         4XX:
           description: Refused request
@@ -4394,6 +4599,66 @@ components:
       - score
       - source
       - taken_at
+    CalendarAuthorization:
+      type: object
+      properties:
+        consent_url:
+          type: string
+          readOnly: true
+      required:
+      - consent_url
+    CalendarAuthorizationRequest:
+      type: object
+      properties:
+        return_url:
+          type: string
+          writeOnly: true
+          minLength: 1
+          description: The callback redirects here, with result=connected, refused,
+            expired or failed.
+          maxLength: 200
+          pattern: ^[a-z]+://[A-Za-z0-9._:/-]*$
+      required:
+      - return_url
+    CalendarStatus:
+      type: object
+      properties:
+        is_available:
+          type: boolean
+          description: False if the server has no Google credentials.
+        status:
+          enum:
+          - connected
+          - disconnected
+          - revoked
+          - calendar_deleted
+          type: string
+          x-spec-enum-id: 3191e557a6a086af
+        is_syncing:
+          type: boolean
+          description: True while a sync that the user asked for is pending.
+        problem:
+          enum:
+          - unavailable
+          - rate_limited
+          - rejected
+          - null
+          type: string
+          x-spec-enum-id: b00b47cc646c9697
+          nullable: true
+        last_synced_at:
+          type: string
+          format: date-time
+          nullable: true
+        future_event_count:
+          type: integer
+      required:
+      - future_event_count
+      - is_available
+      - is_syncing
+      - last_synced_at
+      - problem
+      - status
     CategoryTotal:
       type: object
       properties:
@@ -5024,6 +5289,186 @@ components:
       - date
       - is_optional
       - name
+    ImportCellError:
+      type: object
+      properties:
+        field:
+          enum:
+          - name
+          - last_name
+          - phone
+          - area_code
+          - birth_date
+          - email
+          - cpf
+          - default_price
+          - notes
+          - guardian_name
+          - guardian_phone
+          - guardian_cpf
+          - ignored
+          type: string
+          x-spec-enum-id: 59aae76fd45ead6a
+        problem:
+          enum:
+          - missing
+          - invalid
+          - too_long
+          - rounded
+          type: string
+          x-spec-enum-id: 380f70ba8c0ea988
+        excerpt:
+          type: string
+      required:
+      - excerpt
+      - field
+      - problem
+    ImportColumn:
+      type: object
+      properties:
+        header:
+          type: string
+        sample:
+          type: string
+        field:
+          enum:
+          - name
+          - last_name
+          - phone
+          - area_code
+          - birth_date
+          - email
+          - cpf
+          - default_price
+          - notes
+          - guardian_name
+          - guardian_phone
+          - guardian_cpf
+          - ignored
+          type: string
+          x-spec-enum-id: 59aae76fd45ead6a
+      required:
+      - field
+      - header
+      - sample
+    ImportDuplicate:
+      type: object
+      properties:
+        name:
+          type: string
+        row_number:
+          type: integer
+          nullable: true
+          description: Null for a patient of the account.
+      required:
+      - name
+      - row_number
+    ImportPreview:
+      type: object
+      properties:
+        sheet_name:
+          type: string
+          description: Empty unless the file has other sheets with data.
+        is_month_first:
+          type: boolean
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+      required:
+      - columns
+      - is_month_first
+      - rows
+      - sheet_name
+    ImportResult:
+      type: object
+      properties:
+        imported_count:
+          type: integer
+      required:
+      - imported_count
+    ImportRow:
+      type: object
+      properties:
+        number:
+          type: integer
+        name:
+          type: string
+        status:
+          enum:
+          - new
+          - duplicate
+          - invalid
+          type: string
+          x-spec-enum-id: 6ad769a68790cb3f
+        patient:
+          allOf:
+          - $ref: '#/components/schemas/ImportedPatient'
+          nullable: true
+        duplicate_of:
+          allOf:
+          - $ref: '#/components/schemas/ImportDuplicate'
+          nullable: true
+        cell_errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCellError'
+      required:
+      - cell_errors
+      - duplicate_of
+      - name
+      - number
+      - patient
+      - status
+    ImportedPatient:
+      type: object
+      properties:
+        phone:
+          type: string
+          maxLength: 16
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        cpf:
+          type: string
+        default_price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        notes:
+          type: string
+          maxLength: 5000
+        guardian_name:
+          type: string
+          maxLength: 120
+        guardian_phone:
+          type: string
+          maxLength: 16
+        guardian_cpf:
+          type: string
+      required:
+      - birth_date
+      - cpf
+      - default_price
+      - email
+      - guardian_cpf
+      - guardian_name
+      - guardian_phone
+      - notes
+      - phone
     Invoice:
       type: object
       properties:

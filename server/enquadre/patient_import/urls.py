@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from enquadre.patient_import.views import ImportPreviewView, ImportView
+
+urlpatterns = [
+    path("patient-import", ImportView.as_view()),
+    path("patient-import/preview", ImportPreviewView.as_view()),
+]
