@@ -609,6 +609,390 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /document-prefill:
+    get:
+      operationId: document_prefill_retrieve
+      description: Return the inputs to ask for, and their suggested values.
+      parameters:
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: template
+        schema:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+          minLength: 1
+        required: true
+      tags:
+      - document-prefill
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrefillForm'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: document_prefill_create
+      description: Return the text for a new document, and save the CPFs, CRP and
+        address that were missing.
+      tags:
+      - document-prefill
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PrefillInputsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PrefilledBody'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /document-templates:
+    get:
+      operationId: document_templates_list
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - document-templates
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DocumentTemplate'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    put:
+      operationId: document_templates_update
+      description: Save the wording of one template, for the account's current language.
+      tags:
+      - document-templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentTemplateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentTemplate'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents:
+    get:
+      operationId: documents_list
+      description: Only a draft can be changed or deleted.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: patient
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: state
+        schema:
+          enum:
+          - draft
+          - sent
+          - signed
+          - declined
+          type: string
+          x-spec-enum-id: e145c918ad86d88d
+          minLength: 1
+      tags:
+      - documents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentSummaryList'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: documents_create
+      description: Only a draft can be changed or deleted.
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}:
+    get:
+      operationId: documents_retrieve
+      description: Only a draft can be changed or deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: documents_partial_update
+      description: Only a draft can be changed or deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentTextRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentText'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: documents_destroy
+      description: Only a draft can be changed or deleted.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/pdf:
+    get:
+      operationId: documents_pdf_retrieve
+      description: Return the final PDF or, while there is none, a watermarked preview.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/revoke-link:
+    post:
+      operationId: documents_revoke_link_create
+      description: Make the document's open link unusable.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/send:
+    post:
+      operationId: documents_send_create
+      description: Freeze and sign a draft, and send its link. For a sent document,
+        replace the link.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentSendingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentUrl'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /documents/{id}/send-copy:
+    post:
+      operationId: documents_send_copy_create
+      description: Send a new link to a signed document's PDF.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - documents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentSendingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentUrl'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /finance-entries:
     get:
       operationId: finance_entries_list
@@ -4760,6 +5144,145 @@ components:
       required:
       - email
       - password
+    Document:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        body:
+          type: string
+          maxLength: 30000
+        has_recording_clause:
+          type: boolean
+        content:
+          allOf:
+          - $ref: '#/components/schemas/DocumentContent'
+          readOnly: true
+        unfilled_blank:
+          type: string
+          nullable: true
+          readOnly: true
+          description: A part of `body` that prevents sending.
+        link:
+          allOf:
+          - $ref: '#/components/schemas/PatientLink'
+          readOnly: true
+          nullable: true
+        email:
+          allOf:
+          - $ref: '#/components/schemas/LinkEmail'
+          readOnly: true
+          nullable: true
+        has_final_pdf:
+          type: boolean
+          readOnly: true
+        state:
+          enum:
+          - draft
+          - sent
+          - signed
+          - declined
+          type: string
+          x-spec-enum-id: e145c918ad86d88d
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        content_sha256:
+          type: string
+          readOnly: true
+        signed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        declined_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        signer_name:
+          type: string
+          readOnly: true
+        signer_ip:
+          type: string
+          readOnly: true
+        is_recording_authorized:
+          type: boolean
+          readOnly: true
+        has_pades_signature:
+          type: boolean
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - content
+      - content_sha256
+      - created_at
+      - declined_at
+      - email
+      - has_final_pdf
+      - has_pades_signature
+      - has_recording_clause
+      - id
+      - is_recording_authorized
+      - link
+      - patient
+      - sent_at
+      - signed_at
+      - signer_ip
+      - signer_name
+      - state
+      - template
+      - unfilled_blank
+    DocumentContent:
+      type: object
+      properties:
+        title:
+          type: string
+        paragraphs:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentParagraph'
+        recording_clause:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentParagraph'
+        dateline:
+          type: string
+        author_name:
+          type: string
+        author_registration:
+          type: string
+        signature_statement:
+          type: string
+          description: Empty for a draft.
+      required:
+      - author_name
+      - author_registration
+      - dateline
+      - paragraphs
+      - recording_clause
+      - signature_statement
+      - title
     DocumentEvent:
       type: object
       properties:
@@ -4789,6 +5312,157 @@ components:
       - event_kind
       - id
       - occurred_at
+    DocumentParagraph:
+      type: object
+      properties:
+        text:
+          type: string
+        is_heading:
+          type: boolean
+      required:
+      - is_heading
+      - text
+    DocumentRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        body:
+          type: string
+          minLength: 1
+          maxLength: 30000
+        has_recording_clause:
+          type: boolean
+      required:
+      - body
+      - id
+      - patient
+      - template
+    DocumentSendingRequest:
+      type: object
+      properties:
+        request_id:
+          type: string
+          format: uuid
+          description: A repeated request has the same id, and sends nothing.
+        sends_on_whatsapp:
+          type: boolean
+      required:
+      - request_id
+      - sends_on_whatsapp
+    DocumentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          type: string
+          format: uuid
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        status:
+          enum:
+          - draft
+          - sent
+          - signed
+          - declined
+          - revoked
+          - expired
+          - not_delivered
+          type: string
+          x-spec-enum-id: de98fd4c4aecb179
+      required:
+      - created_at
+      - id
+      - patient
+      - status
+      - template
+    DocumentTemplate:
+      type: object
+      properties:
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        text:
+          type: string
+          maxLength: 30000
+        standard_text:
+          type: string
+          readOnly: true
+        placeholders:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - placeholders
+      - standard_text
+      - template
+      - text
+    DocumentTemplateRequest:
+      type: object
+      properties:
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        text:
+          type: string
+          minLength: 1
+          maxLength: 30000
+      required:
+      - template
+      - text
+    DocumentText:
+      type: object
+      properties:
+        body:
+          type: string
+          maxLength: 30000
+        has_recording_clause:
+          type: boolean
+      required:
+      - body
+      - has_recording_clause
+    DocumentUrl:
+      type: object
+      properties:
+        url:
+          type: string
+          nullable: true
+          description: Null for a repeated request.
+      required:
+      - url
     EntryPayment:
       type: object
       properties:
@@ -5809,6 +6483,40 @@ components:
           nullable: true
       required:
       - note
+    LinkEmail:
+      type: object
+      properties:
+        recipient:
+          type: string
+          format: email
+          maxLength: 254
+        state:
+          enum:
+          - pending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: 5bbd878ebde59ad9
+      required:
+      - recipient
+      - state
+    LinkEmailRequest:
+      type: object
+      properties:
+        recipient:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        state:
+          enum:
+          - pending
+          - sent
+          - failed
+          type: string
+          x-spec-enum-id: 5bbd878ebde59ad9
+      required:
+      - recipient
     MarkReadRequest:
       type: object
       properties:
@@ -6475,6 +7183,19 @@ components:
       required:
       - next_cursor
       - results
+    PaginatedDocumentSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DocumentSummary'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     PaginatedFinanceEntryList:
       type: object
       properties:
@@ -6677,6 +7398,15 @@ components:
           - en
           type: string
           x-spec-enum-id: 4d3f00420126cb6b
+    PatchedDocumentTextRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 30000
+        has_recording_clause:
+          type: boolean
     PatchedFinanceEntryRequest:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -7215,6 +7945,175 @@ components:
           maxItems: 5000
       required:
       - payment_ids
+    PrefillForm:
+      type: object
+      description: The inputs to ask for. Each other field is a suggestion, or null
+        if there is none.
+      properties:
+        input_names:
+          type: array
+          items:
+            enum:
+            - address
+            - city
+            - condition
+            - duration_minutes
+            - end_date
+            - fee
+            - frequency
+            - guardian_cpf
+            - modality
+            - patient_cpf
+            - psychologist_cpf
+            - purpose
+            - reg_number
+            - requester
+            - start_date
+            - validity_days
+            type: string
+            x-spec-enum-id: 5e317f3984f273c9
+        address:
+          type: string
+          nullable: true
+        city:
+          type: string
+          nullable: true
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          nullable: true
+        frequency:
+          enum:
+          - weekly
+          - biweekly
+          - monthly
+          - null
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+          nullable: true
+        duration_minutes:
+          type: integer
+          nullable: true
+        modality:
+          enum:
+          - in_person
+          - online
+          - null
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+          nullable: true
+        first_attended_date:
+          type: string
+          format: date
+          nullable: true
+        last_attended_date:
+          type: string
+          format: date
+          nullable: true
+        requester:
+          type: string
+          nullable: true
+      required:
+      - address
+      - city
+      - duration_minutes
+      - fee
+      - first_attended_date
+      - frequency
+      - input_names
+      - last_attended_date
+      - modality
+      - requester
+    PrefillInputsRequest:
+      type: object
+      description: 'Which inputs are required depends on the wording: see `input_names`
+        of the prefill form.'
+      properties:
+        template:
+          enum:
+          - contract
+          - declaration
+          - certificate
+          type: string
+          x-spec-enum-id: 3fc5e981c60ea01e
+        patient:
+          type: string
+          format: uuid
+        patient_cpf:
+          type: string
+          minLength: 1
+        guardian_cpf:
+          type: string
+          minLength: 1
+        psychologist_cpf:
+          type: string
+          minLength: 1
+        reg_number:
+          type: string
+          minLength: 1
+          maxLength: 20
+        address:
+          type: string
+          minLength: 1
+          maxLength: 200
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        fee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        frequency:
+          enum:
+          - weekly
+          - biweekly
+          - monthly
+          type: string
+          x-spec-enum-id: 2911be89e51e7567
+        duration_minutes:
+          type: integer
+          maximum: 240
+          minimum: 15
+        modality:
+          enum:
+          - in_person
+          - online
+          type: string
+          x-spec-enum-id: 75abbb33a4e68b73
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        purpose:
+          type: string
+          minLength: 1
+          maxLength: 300
+        requester:
+          type: string
+          minLength: 1
+          maxLength: 120
+        condition:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        validity_days:
+          type: integer
+          maximum: 730
+          minimum: 1
+      required:
+      - patient
+      - template
+    PrefilledBody:
+      type: object
+      properties:
+        body:
+          type: string
+      required:
+      - body
     ProgressNote:
       type: object
       properties:

@@ -38,6 +38,8 @@ class Document(AccountOwnedModel):
 
     # The latest link: to the signature page while the document is sent, and to the PDF once it is signed.
     link = models.OneToOneField(PatientLink, on_delete=models.SET_NULL, null=True, related_name="+")
+    # Identifies the request that sent the latest link, so that repeating it sends nothing.
+    send_request_id = models.UUIDField(null=True)
 
     # The answer of the patient or guardian.
     signed_at = models.DateTimeField(null=True)
