@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { browserAudioFiles, browserAudioRecorder } from './audio';
+import { popupAuthBrowser } from './authBrowser';
 import { browserDateTimePicker } from './dateTimePicker';
 import { browserFilePicker, browserSharing } from './files';
 
@@ -11,6 +12,7 @@ import { browserFilePicker, browserSharing } from './files';
 export const browserStandIns: Partial<Services> = {
   audioFiles: browserAudioFiles,
   audioRecorder: browserAudioRecorder,
+  authBrowser: popupAuthBrowser,
   dateTimePicker: browserDateTimePicker,
   filePicker: browserFilePicker,
   sharing: browserSharing,
