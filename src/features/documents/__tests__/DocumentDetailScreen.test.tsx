@@ -1,0 +1,126 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { fillField, pressButton, setSwitch } from '@test/actions';
+import { buildCertificate, MISSING_CERTIFICATE } from '@test/factories/certificates';
+import { buildDocument } from '@test/factories/documents';
+import { renderApp } from '@test/renderApp';
+
+const signedDeclaration = buildDocument({
+  template: 'declaration',
+  state: 'signed',
+  signed_at: '2027-04-20T01:30:00Z',
+  signer_name: 'Marina S. Albuquerque',
+  signer_ip: '203.0.113.7',
+  has_final_pdf: true,
+});
+
+function renderDetailScreen(document = buildDocument(), certificate = MISSING_CERTIFICATE) {
+  return renderApp({
+    route: { name: 'DocumentDetail', params: { documentId: document.id } },
+    handlers: {
+      'GET /certificate': certificate,
+      'GET /documents/document-1': document,
+      'PATCH /documents/document-1': {},
+      'DELETE /documents/document-1': {},
+      'POST /documents/document-1/send': { url: 'https://example.com/p/d-1' },
+      'GET /documents/document-1/pdf': () =>
+        new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } }),
+    },
+  });
+}
+
+async function editDraftOffline() {
+  const { server } = await renderDetailScreen();
+  await pressButton('Edit');
+  await act(async () => server.setConnected(false));
+  await fillField('Text', 'Sessions are monthly.');
+  await pressButton('Save and preview');
+}
+
+it('sends a draft for signature on WhatsApp', async () => {
+  const { server } = await renderDetailScreen();
+
+  await pressButton('Sign and send');
+  await pressButton(/Send on WhatsApp/);
+
+  await waitFor(() =>
+    expect(server.getBodies('POST /documents/document-1/send')).toMatchObject([{ sends_on_whatsapp: true }]),
+  );
+});
+
+it('does not send a draft that has a blank', async () => {
+  await renderDetailScreen(buildDocument({ unfilled_blank: '[NAME]' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign and send' })).toBeDisabled();
+});
+
+it('adds the recording clause to a contract', async () => {
+  const { server } = await renderDetailScreen();
+  await pressButton('Edit');
+
+  await setSwitch('Recording and AI clause', true);
+  await pressButton('Save and preview');
+
+  await waitFor(() =>
+    expect(server.getBodies('PATCH /documents/document-1')).toMatchObject([{ has_recording_clause: true }]),
+  );
+});
+
+it('previews an edit that was made offline', async () => {
+  await editDraftOffline();
+
+  expect(await screen.findByText('Sessions are monthly.')).toBeOnTheScreen();
+});
+
+it('does not send a draft before its edit has reached the server', async () => {
+  await editDraftOffline();
+
+  expect(await screen.findByRole('button', { name: 'Sign and send' })).toBeDisabled();
+});
+
+it('deletes a draft after a confirmation', async () => {
+  const { server } = await renderDetailScreen();
+
+  await pressButton('More options');
+  await pressButton(/Delete draft/);
+  await pressButton('Delete');
+
+  await waitFor(() => expect(server.getBodies('DELETE /documents/document-1')).toHaveLength(1));
+});
+
+it.each([
+  [MISSING_CERTIFICATE, /add a gov.br signature to the shared PDF/],
+  [buildCertificate('valid'), 'ICP-Brasil digital signature'],
+  [buildCertificate('expired'), /Your A1 certificate has expired/],
+])('tells which signature a draft will get with the certificate %j', async (certificate, expectedText) => {
+  await renderDetailScreen(buildDocument(), certificate);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not attribute a later certificate to a final PDF', async () => {
+  await renderDetailScreen(signedDeclaration, buildCertificate());
+
+  expect(await screen.findByText('Simple electronic signature')).toBeOnTheScreen();
+});
+
+it.each(['Proof of delivery', 'Marina S. Albuquerque', '04/19/2027, 22:30', '203.0.113.7'])(
+  'shows "%s" in the evidence of a signed declaration',
+  async (expectedText) => {
+    await renderDetailScreen(signedDeclaration);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('shares the final PDF', async () => {
+  const { services } = await renderDetailScreen(signedDeclaration);
+
+  await pressButton('Share PDF');
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from '@/components/forms/FieldRow';
+import { FormDateTime } from '@/components/forms/FormDateTime';
+import { Banner } from '@/components/ui/Banner';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Stack';
+import { Typography } from '@/components/ui/Typography';
+import type { PlainDate } from '@/utils/plainDates';
+
+import type { PrefillValues } from '../../prefillValues';
+import type { PrefillForm } from '../../queries';
+
+type PeriodFieldsProps = { form: UseFormReturn<PrefillValues>; prefillForm: PrefillForm };
+
+export function PeriodFields({ form, prefillForm }: PeriodFieldsProps): ReactNode {
+  const { t } = useTranslation('documents');
+  const { control } = form;
+  const [startDate, endDate] = useWatch({ control, name: ['start_date', 'end_date'] });
+  const { first_attended_date: firstDate, last_attended_date: lastDate } = prefillForm;
+
+  function selectPeriod(start: PlainDate, end: PlainDate): void {
+    form.setValue('start_date', start, { shouldValidate: true });
+    form.setValue('end_date', end, { shouldValidate: true });
+  }
+
+  if (!firstDate || !lastDate) {
+    return <Banner tone="warning" message={t('period.noSessions')} />;
+  }
+  const presets = [
+    { label: t('period.lastSession'), start: lastDate },
+    { label: t('period.allSessions'), start: firstDate },
+  ];
+  return (
+    <>
+      {firstDate !== lastDate && (
+        <Row wraps role="tablist" gap="sm">
+          {presets.map(({ label, start }) => (
+            <Pill
+              key={label}
+              label={label}
+              isSelected={startDate === start && endDate === lastDate}
+              onPress={() => selectPeriod(start, lastDate)}
+            />
+          ))}
+        </Row>
+      )}
+      <FieldRow minWidths={[150, 150]}>
+        <FormDateTime control={control} name="start_date" mode="date" label={t('inputs.start_date')} />
+        <FormDateTime control={control} name="end_date" mode="date" label={t('inputs.end_date')} />
+      </FieldRow>
+      <Typography variant="secondary">{t('period.hint')}</Typography>
+    </>
+  );
+}
