@@ -1,6 +1,5 @@
-from typing import Any
-
 from django import forms
+from django.contrib.auth.forms import PasswordResetForm, SetPasswordForm
 from django.utils.translation import gettext_lazy as _
 
 from enquadre.accounts.forms import PasswordFormField
@@ -15,38 +14,30 @@ WEAKNESS_MESSAGES = {
 }
 
 
-class ResetRequestForm(forms.Form):
+class ResetRequestForm(PasswordResetForm):
     email = forms.EmailField(
         label=_("E-mail"), max_length=254, widget=forms.EmailInput({"autocomplete": "username"})
     )
 
 
-class NewPasswordForm(forms.Form):
-    """Takes the place of Django's `SetPasswordForm`, whose `save` would leave the devices signed in."""
-
-    new_password = PasswordFormField(
+# SetPasswordForm is generic only in django-stubs.
+class NewPasswordForm(SetPasswordForm):  # type: ignore[type-arg]
+    new_password1 = PasswordFormField(
         label=_("New password"),
         help_text=_("At least 10 characters. A short sentence is easy to remember."),
         autocomplete="new-password",
     )
-    repeated_password = PasswordFormField(label=_("Repeat the new password"), autocomplete="new-password")
+    new_password2 = PasswordFormField(label=_("Repeat the new password"), autocomplete="new-password")
 
-    def __init__(self, user: Account, **kwargs: Any) -> None:
-        super().__init__(**kwargs)
-        self.account = user
+    error_messages = {"password_mismatch": _("The two passwords are different.")}
 
-    def clean_new_password(self) -> str:
-        new_password: str = self.cleaned_data["new_password"]
-        if code := find_password_weakness(self.account, new_password):
-            raise forms.ValidationError(WEAKNESS_MESSAGES[code])
-        return new_password
+    def validate_password_for_user(self, user: Account, password_field_name: str = "") -> None:
+        # Django's own messages name model fields, and appear under the second input.
+        new_password = self.cleaned_data.get("new_password1")
+        if new_password and (code := find_password_weakness(user, new_password)):
+            self.add_error("new_password1", WEAKNESS_MESSAGES[code])
 
-    def clean_repeated_password(self) -> str:
-        repeated_password: str = self.cleaned_data["repeated_password"]
-        if repeated_password != self.data.get("new_password"):
-            raise forms.ValidationError(_("The two passwords are different."))
-        return repeated_password
-
-    def save(self) -> Account:
-        replace_password(self.account, self.cleaned_data["new_password"])
-        return self.account
+    def save(self, commit: bool = True) -> Account:
+        account: Account = self.user
+        replace_password(account, self.cleaned_data["new_password1"])
+        return account

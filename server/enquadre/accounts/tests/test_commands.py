@@ -22,7 +22,7 @@ def test_invitation_link_sets_first_password(client, mailoutbox):
     create_account()
 
     form_url = client.get(re.search(r"http\S+", mailoutbox[0].body)[0]).url
-    client.post(form_url, {"new_password": NEW_PASSWORD, "repeated_password": NEW_PASSWORD})
+    client.post(form_url, {"new_password1": NEW_PASSWORD, "new_password2": NEW_PASSWORD})
 
     assert Account.objects.get().check_password(NEW_PASSWORD)
 

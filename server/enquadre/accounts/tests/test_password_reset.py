@@ -21,7 +21,7 @@ def request_reset(email):
 
 def submit_password(client, url, new_password=NEW_PASSWORD, repeated_password=NEW_PASSWORD):
     form_url = client.get(url).url
-    return client.post(form_url, {"new_password": new_password, "repeated_password": repeated_password})
+    return client.post(form_url, {"new_password1": new_password, "new_password2": repeated_password})
 
 
 def sign_in(account, password):
