@@ -51,6 +51,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /account-export:
+    get:
+      operationId: account_export_retrieve
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account-export
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentExport'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: account_export_create
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account-export
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentExport'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account-export/link:
+    post:
+      operationId: account_export_link_create
+      description: Return an address that serves the export for 10 minutes, without
+        a token.
+      tags:
+      - account-export
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportLink'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /account/deletion:
+    post:
+      operationId: account_deletion_create
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: account_deletion_destroy
+      description: Enters the account scope here, because DRF authenticates after
+        the middleware has run.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /account/password:
     post:
       operationId: account_password_create
@@ -2835,6 +2955,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /patients/{patient_id}/data:
+    delete:
+      operationId: patients_data_destroy
+      description: Erase the patient and her record. Erasing one that the account
+        does not have succeeds.
+      parameters:
+      - in: path
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /patients/{id}:
     patch:
       operationId: patients_partial_update
@@ -4675,6 +4820,42 @@ components:
       - purge_at
       - reg_number
       - time_zone
+    AccountExport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - pending
+          - running
+          - ready
+          - failed
+          type: string
+          x-spec-enum-id: ec929ee72c8686b3
+        progress_percent:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        byte_count:
+          type: integer
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - byte_count
+      - created_at
+      - expires_at
+      - id
+      - progress_percent
+      - state
     Anamnesis:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -5144,6 +5325,15 @@ components:
       required:
       - email
       - password
+    CurrentExport:
+      type: object
+      properties:
+        export:
+          allOf:
+          - $ref: '#/components/schemas/AccountExport'
+          nullable: true
+      required:
+      - export
     Document:
       type: object
       description: 'Takes the device''s `id` on create. An update ignores it: saving
@@ -5526,6 +5716,14 @@ components:
       - code
       - field_errors
       - message
+    ExportLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     FieldError:
       type: object
       properties:
@@ -7365,6 +7563,15 @@ components:
           maxLength: 256
       required:
       - new_password
+      - password
+    PasswordConfirmationRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
       - password
     PasswordResetRequest:
       type: object

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { PasswordResetScreen } from '@/features/accounts/screens/PasswordResetScreen';
 import { SignInScreen } from '@/features/accounts/screens/SignInScreen';
 import type { StackRoutes } from '@/routes';
 
@@ -10,6 +11,7 @@ export function SignedOutNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
     </Stack.Navigator>
   );
 }

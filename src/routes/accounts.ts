@@ -1,1 +1,1 @@
-export type SignedOutRoutes = { SignIn: undefined };
+export type SignedOutRoutes = { SignIn: undefined; PasswordReset: { email: string } };

@@ -17,3 +17,15 @@ export function buildAccount(fields: Partial<Schemas['Account']> = {}): Schemas[
     ...fields,
   };
 }
+
+export function buildAccountExport(fields: Partial<Schemas['AccountExport']> = {}): Schemas['AccountExport'] {
+  return {
+    id: 'export-1',
+    state: 'ready',
+    progress_percent: 100,
+    byte_count: 12_400_000,
+    created_at: '2027-04-20T12:00:00Z',
+    expires_at: '2027-04-22T12:01:00Z',
+    ...fields,
+  };
+}

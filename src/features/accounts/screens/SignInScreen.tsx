@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '@/api/client';
 import { translateError } from '@/api/errorMessages';
-import { NetworkError } from '@/api/errors';
+import { getAccessFailure, NetworkError } from '@/api/errors';
 import { FormInput } from '@/components/forms/FormInput';
 import { FormPassword } from '@/components/forms/FormPassword';
 import { Screen } from '@/components/layout/Screen';
@@ -17,6 +17,8 @@ import { Card } from '@/components/ui/Card';
 import { SplitTitle } from '@/components/ui/SplitTitle';
 import { Column } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
+import type { ScreenProps } from '@/routes';
+import { useServices } from '@/services/Services';
 import { SPACING } from '@/theme';
 
 import { useAuthenticator, useAuthState } from '../AuthenticatorProvider';
@@ -24,20 +26,24 @@ import { useAuthenticator, useAuthState } from '../AuthenticatorProvider';
 // Keeps the button above the keyboard from either field.
 const KEYBOARD_OFFSET = 190;
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
+  const { network } = useServices();
   const authenticator = useAuthenticator();
   const authState = useAuthState();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm<Schemas['CredentialsRequest']>({
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<
+    Schemas['CredentialsRequest']
+  >({
     defaultValues: { email: '', password: '' },
   });
   const submitError = formState.errors.root;
   const accessFailure = authState.status === 'signedOut' && !formState.isSubmitted && authState.accessFailure;
+  const isSubscriptionInactive = [accessFailure, submitError?.type].includes('subscription_inactive');
 
   const submitForm = handleSubmit((values) =>
     authenticator.signIn(values).catch((error: unknown) => {
       setError('root', {
-        type: error instanceof NetworkError ? 'network' : 'server',
+        type: error instanceof NetworkError ? 'network' : (getAccessFailure(error) ?? 'server'),
         message: translateError(error),
       });
     }),
@@ -84,6 +90,21 @@ export function SignInScreen(): ReactNode {
             onPress={submitForm}
           />
         </Card>
+        <Column>
+          {isSubscriptionInactive && (
+            <ActionButton
+              variant="plain"
+              icon="open-outline"
+              label={t('signIn.openMyData')}
+              onPress={() => Linking.openURL(`${network.apiUrl}/my-data`)}
+            />
+          )}
+          <ActionButton
+            variant="plain"
+            label={t('signIn.resetPassword')}
+            onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+          />
+        </Column>
       </KeyboardAwareScrollView>
     </Screen>
   );

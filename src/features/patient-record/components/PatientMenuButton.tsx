@@ -7,6 +7,7 @@ import { useToast } from '@/components/overlays/ToastProvider';
 import { usePatientErasure } from '@/features/account-data/usePatientErasure';
 import type { Patient } from '@/features/patients/queries';
 import { updatePatientWrite } from '@/features/patients/writes';
+import { useUnsentRecordings } from '@/features/recordings/useUnsentRecordings';
 import { useOutbox } from '@/sync/useOutbox';
 import { formatDate } from '@/utils/dateFormatting';
 import { formatPhone } from '@/utils/phone';
@@ -21,6 +22,7 @@ export function PatientMenuButton({ patient }: { patient: Patient }): ReactNode 
   const showToast = useToast();
   const { archivePatient, restorePatient } = usePatientArchiving(patient);
   const erasePatient = usePatientErasure();
+  const { eraseRecordings } = useUnsentRecordings();
   const { id: patientId, recording_consent_date: consentDate } = patient;
 
   function setConsentDate(date: PlainDate | null): Promise<void> {
@@ -30,6 +32,12 @@ export function PatientMenuButton({ patient }: { patient: Patient }): ReactNode 
   async function withdrawConsent(): Promise<void> {
     await setConsentDate(null);
     showToast({ message: t('menu.consentWithdrawn'), onUndo: () => setConsentDate(consentDate) });
+  }
+
+  async function eraseWithRecordings(): Promise<void> {
+    if (await erasePatient(patient)) {
+      await eraseRecordings(patientId);
+    }
   }
 
   return (
@@ -60,7 +68,7 @@ export function PatientMenuButton({ patient }: { patient: Patient }): ReactNode 
           icon: 'trash-outline',
           tone: 'danger',
           label: t('menu.erase'),
-          onPress: () => erasePatient(patient),
+          onPress: eraseWithRecordings,
         },
       ]}
     />
