@@ -9,8 +9,12 @@ export function prependRow<T extends Row>(rows: T[], row: T): T[] {
   return rows.some(({ id }) => id === row.id) ? rows : [row, ...rows];
 }
 
-export function updateRow<T extends Row>(rows: T[], id: string, changes: Partial<T>): T[] {
+export function updateRow<T extends Row>(rows: T[], id: string, changes: Partial<NoInfer<T>>): T[] {
   return rows.map((row) => (row.id === id ? { ...row, ...changes } : row));
+}
+
+export function removeRow<T extends Row>(rows: T[], id: string): T[] {
+  return rows.filter((row) => row.id !== id);
 }
 
 /** Returns the entries of `values` that differ from `original`, so a PATCH keeps another device's edits. */
