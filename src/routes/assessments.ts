@@ -1,1 +1,5 @@
-export type AssessmentRoutes = { AssessmentResult: { resultId: string } };
+export type AssessmentRoutes = {
+  AssessmentResult: { resultId: string };
+  InPersonAssessment: { patientId: string; scaleId: string };
+  ScalePicker: { patientId: string };
+};
