@@ -6,7 +6,6 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { browserStandIns } from './browser/standIns';
 
 const API_PORT = 8000;

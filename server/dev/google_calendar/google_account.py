@@ -28,6 +28,7 @@ class GoogleAccount:
     # Etags and sync tokens are values of this counter.
     change_count: int = 0
     min_sync_token: int = 0
+    has_outage: bool = False
 
     def list_live_events(self) -> list[Resource]:
         return [event for event in self.events.values() if event["status"] != "cancelled"]

@@ -29,6 +29,8 @@ def build_error_response(status: int, reason: str) -> Response:
 
 
 def handle_request(account: GoogleAccount, request: Request) -> Response:
+    if account.has_outage:
+        return build_error_response(503, "backendError")
     if request.url.path.endswith("/token"):
         return _issue_tokens(account, request)
     if request.url.path.endswith("/revoke"):

@@ -63,6 +63,8 @@ def change_account(request: HttpRequest, email: str) -> HttpResponse:
                 account.delete_calendar()
             case "expire_sync_tokens":
                 account.expire_sync_tokens()
+            case "toggle_outage":
+                account.has_outage = not account.has_outage
     return redirect("dev-calendar", email=email)
 
 

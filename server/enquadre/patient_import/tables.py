@@ -18,6 +18,8 @@ from enquadre.patient_import.limits import (
 
 # Text that is copied from WhatsApp or a contacts app carries direction marks.
 INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+TOTAL_PATTERN = re.compile(r"(sub)?tota(l|is)\b", re.IGNORECASE)
+UNIT_PATTERN = re.compile(r"[(\[]\D*[)\]]")
 
 
 @dataclass(frozen=True)
@@ -38,7 +40,8 @@ class Table:
 
 def score_headers(raw_rows: Iterable[Sequence[str]]) -> tuple[int, int]:
     """Rank a reading of a file: by the number of known headers in one row, then by the number of cells."""
-    rows = [row.cells[:MAX_COLUMN_COUNT] for row in islice(_clean_rows(raw_rows), HEADER_SEARCH_ROW_COUNT)]
+    first_rows = _clean_rows(islice(raw_rows, MAX_ROW_COUNT))
+    rows = [row.cells for row in islice(first_rows, HEADER_SEARCH_ROW_COUNT)]
     known_header_count = max((count_known_headers(cells) for cells in rows if len(cells) > 1), default=0)
     return known_header_count, sum(map(len, rows))
 
@@ -54,24 +57,30 @@ def build_table(raw_rows: Iterable[Sequence[str]], *, sheet_name: str = "") -> T
     rows = [row for row in rows if row.number > header.number]
     if len(rows) > MAX_ROW_COUNT:
         raise build_limit_error("too_many_rows", MAX_ROW_COUNT)
+    rows = [row for row in rows if not _is_report_row(row, header)]
+    if not rows:
+        raise RequestError(code="empty_spreadsheet", message="file has no data row")
 
     def pad_cells(row: TableRow) -> list[str]:
         return row.cells + [""] * (column_count - len(row.cells))
 
-    # A printed report repeats its header on each page.
-    data_rows = [TableRow(row.number, pad_cells(row)) for row in rows if row.cells != header.cells]
-    if not data_rows:
-        raise RequestError(code="empty_spreadsheet", message="file has no data row")
-    return Table(pad_cells(header), data_rows, sheet_name)
+    return Table(pad_cells(header), [TableRow(row.number, pad_cells(row)) for row in rows], sheet_name)
+
+
+def _is_report_row(row: TableRow, header: TableRow) -> bool:
+    """Return whether `row` is a repeated header, a total, or a row of units such as "(R$)"."""
+    texts = list(filter(None, row.cells))
+    is_total = TOTAL_PATTERN.match(texts[0]) is not None
+    return row.cells == header.cells or is_total or all(map(UNIT_PATTERN.fullmatch, texts))
 
 
 def _clean_rows(raw_rows: Iterable[Sequence[str]]) -> Iterator[TableRow]:
     for number, raw_cells in enumerate(raw_rows, start=1):
         if not any(raw_cells):
             continue
-        cells = [
-            unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).strip() for cell in raw_cells
-        ]
+        # Everything past the column limit becomes one cell, which is enough to refuse the file.
+        cells = [*raw_cells[:MAX_COLUMN_COUNT], "".join(raw_cells[MAX_COLUMN_COUNT:])]
+        cells = [unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).strip() for cell in cells]
         while cells and not cells[-1]:
             cells.pop()
         if cells:

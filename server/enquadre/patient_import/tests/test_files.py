@@ -23,6 +23,7 @@ FILE_VARIANTS = {
     "separator hint": f"sep=;\n{CLEAN_CSV}",
     "commas in a header": f"{HEADER};Endereço (rua, número, bairro)\n{ROW};Rua A, 1, Centro",
     "repeated header": f"{CLEAN_CSV}{HEADER}\n",
+    "units and total rows": f"{HEADER}\n;;(dd/mm/aaaa);;(R$)\n{ROW}\nTotal;;;;1200,50",
     "english headers": f"FULL NAME;mobile;Date of Birth;Tax ID;Fee\n{ROW}",
     "decomposed accents": CLEAN_CSV.replace("ã", "a\u0303"),
     "xlsx with typed cells": build_xlsx(Sheet=[["Pacientes"], [], *TYPED_ROWS]),

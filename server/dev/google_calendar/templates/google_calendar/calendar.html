@@ -15,6 +15,7 @@
       <button class="button" name="action" value="revoke">Revoke access</button>
       <button class="button" name="action" value="delete_calendar">Delete calendar</button>
       <button class="button" name="action" value="expire_sync_tokens">Expire sync token</button>
+      <button class="button" name="action" value="toggle_outage">{{ account.has_outage|yesno:"End outage,Start outage" }}</button>
     </form>
     {% timezone time_zone %}
       {% for event in events %}
