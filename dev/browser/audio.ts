@@ -1,10 +1,5 @@
 import type { AudioFiles, FileLocation } from '@/services/audioFiles';
-import {
-  type AudioCapture,
-  type AudioRecorder,
-  type CaptureOptions,
-  MUTED_DECIBELS,
-} from '@/services/audioRecorder';
+import type { AudioCapture, AudioRecorder, CaptureOptions } from '@/services/audioRecorder';
 
 const WRITE_INTERVAL_MS = 1000;
 
@@ -38,7 +33,7 @@ export const browserAudioFiles: AudioFiles = {
 function measureDecibels(analyser: AnalyserNode): number {
   const samples = new Float32Array(analyser.fftSize);
   analyser.getFloatTimeDomainData(samples);
-  return Math.max(20 * Math.log10(Math.max(...samples.map(Math.abs))), MUTED_DECIBELS);
+  return 20 * Math.log10(Math.max(...samples.map(Math.abs)));
 }
 
 async function prepareCapture({ maxDurationMs, onFinish }: CaptureOptions): Promise<AudioCapture> {

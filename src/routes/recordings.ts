@@ -1,1 +1,6 @@
-export type RecordingRoutes = { SummaryReview: { recordingId: string } };
+export type RecordingRoutes = {
+  Recorder: { recordingId: string };
+  /** Shows a stopped recording in any state, and its draft once there is one. */
+  SummaryReview: { recordingId: string };
+  PendingRecordings: undefined;
+};

@@ -11,9 +11,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { FileLocation } from './audioFiles';
 
-/** The level of a microphone that delivers only zeros. */
-export const MUTED_DECIBELS = -160;
-
+/** `decibels` is at most 0, and -Infinity for a microphone that delivers only zeros. */
 export type CaptureStatus = { isRecording: boolean; durationMs: number; decibels: number };
 
 /** The recording of one file. It starts paused. */
@@ -40,6 +38,7 @@ export type AudioRecorder = {
   prepareCapture(options: CaptureOptions): Promise<AudioCapture>;
 };
 
+const MIN_METERING = -160;
 // iCloud backs up the document directory, where plain audio must not be. Android backs up nothing of this
 // app, and can empty its cache directory at any time.
 const CAPTURE_DIRECTORY = Platform.OS === 'ios' ? 'cache' : 'document';
@@ -97,8 +96,8 @@ async function prepareCapture({ maxDurationMs, onFinish }: CaptureOptions): Prom
       await setAudioModeAsync({ allowsRecording: false });
     },
     getStatus() {
-      const { isRecording, durationMillis, metering = MUTED_DECIBELS } = recorder.getStatus();
-      return { isRecording, durationMs: durationMillis, decibels: metering };
+      const { isRecording, durationMillis, metering = MIN_METERING } = recorder.getStatus();
+      return { isRecording, durationMs: durationMillis, decibels: metering > MIN_METERING ? metering : -Infinity };
     },
   };
 }

@@ -9,7 +9,8 @@ from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
-from enquadre.recordings.models import Recording
+from enquadre.recordings.models import Recording, RecordingState
+from enquadre.recordings.states import set_recording_state
 
 CLAIM_MARGIN = timedelta(minutes=5)
 
@@ -20,10 +21,9 @@ class ClaimLostError(Exception):
 
 def claim_recording(recording: Recording) -> None:
     """Start an attempt. The caller holds the row lock."""
-    recording.claim_id = uuid.uuid4()
     recording.attempt_count += 1
-    recording.next_attempt_at = _compute_claim_expiry()
-    recording.save(update_fields=["claim_id", "attempt_count", "next_attempt_at"])
+    state = RecordingState.SUMMARIZING if recording.transcript else RecordingState.TRANSCRIBING
+    set_recording_state(recording, state, next_attempt_at=_compute_claim_expiry(), claim_id=uuid.uuid4())
 
 
 def renew_claim(recording: Recording) -> None:

@@ -1,6 +1,7 @@
 """State changes. The caller holds the transaction and the recording's row lock."""
 
 from datetime import datetime
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -15,12 +16,13 @@ def set_recording_state(
     *,
     failure_reason: str = "",
     next_attempt_at: datetime | None = None,
+    claim_id: UUID | None = None,
 ) -> None:
     """Save `recording` with `state`. An attempt in progress loses its claim."""
     recording.state = state
     recording.failure_reason = failure_reason
     recording.next_attempt_at = next_attempt_at
-    recording.claim_id = None
+    recording.claim_id = claim_id
     recording.save()
     broadcast_invalidation("recordings")
 

@@ -1,6 +1,18 @@
-export function useUnsentRecordings(): {
+import { useStore } from 'zustand';
+
+import { useRecordingClient } from './local/useRecordingClient';
+
+type UnsentRecordings = {
+  /** Includes a recording in progress. */
   recordingCount: number;
+  /** Erases them all, or those of one patient. */
   eraseRecordings: (patientId?: string) => Promise<void>;
-} {
-  return { recordingCount: 0, eraseRecordings: () => Promise.resolve() };
+};
+
+export function useUnsentRecordings(): UnsentRecordings {
+  const client = useRecordingClient();
+  return {
+    recordingCount: useStore(client.store.state, ({ recordings }) => recordings.length),
+    eraseRecordings: (patientId) => client.eraseRecordings(patientId),
+  };
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
+import { Row } from '@/components/ui/Stack';
+import { Typography } from '@/components/ui/Typography';
+import { FONT_FAMILY, SPACING } from '@/theme';
+
+import { formatTimer } from '../../durations';
+import { useRecorderState } from '../../local/useRecordingClient';
+
+/** The font's digits differ in width, so each has a fixed box that keeps the timer still. */
+export function RecorderTimer(): ReactNode {
+  const timer = useRecorderState((state) => formatTimer(state.durationMs));
+  return (
+    <Row accessible role="timer" aria-label={timer} justify="center">
+      {Array.from(timer, (character, index) => (
+        <Typography
+          key={index}
+          allowFontScaling={false}
+          isCentered
+          style={[styles.timer, character !== ':' && styles.digit]}
+        >
+          {character}
+        </Typography>
+      ))}
+    </Row>
+  );
+}
+
+export function LevelMeter(): ReactNode {
+  const { t } = useTranslation('recordings');
+  const levels = useRecorderState((state) => state.levels);
+  const isRecording = useRecorderState((state) => state.isRecording);
+  return (
+    <View style={[styles.meter, !isRecording && styles.pausedMeter]}>
+      <SegmentedProgressBar label={t('recorder.level')} progress={levels.at(-1) ?? 0} levels={levels} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timer: { fontFamily: FONT_FAMILY.medium, fontSize: 68, lineHeight: 84 },
+  digit: { minWidth: 47 },
+  meter: { paddingHorizontal: SPACING.sm },
+  pausedMeter: { opacity: 0.35 },
+});
