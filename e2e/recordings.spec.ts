@@ -79,7 +79,11 @@ test.describe('with the microphone allowed', () => {
   });
 });
 
-test('a denied microphone shows the settings link, and creates no recording', async ({ page, context, account }) => {
+test('a denied microphone shows the settings link, and creates no recording', async ({
+  page,
+  context,
+  account,
+}) => {
   await context.grantPermissions([]);
   await openAgendaWithSession(page, account);
 

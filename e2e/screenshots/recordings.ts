@@ -24,7 +24,8 @@ const SERVER_STATES = {
 
 /** The fake microphone only beeps, so the meter is given the varying level of a voice. */
 function simulateVoiceLevels() {
-  AnalyserNode.prototype.getFloatTimeDomainData = (samples) => void samples.fill(10 ** (-2.6 * Math.random()));
+  AnalyserNode.prototype.getFloatTimeDomainData = (samples) =>
+    void samples.fill(10 ** (-2.6 * Math.random()));
 }
 
 async function openAgendaWithSessions(page: Page, account: TestAccount, patientFields = {}) {
