@@ -36,6 +36,11 @@ def publish_invalidation(account_id: UUID, resources: tuple[str, ...]) -> None:
     publication.add_done_callback(_pending_publications.discard)
 
 
+def wait_for_publications() -> None:
+    """A command calls this before it returns: during interpreter shutdown, Redis cannot be connected to."""
+    wait(set(_pending_publications), timeout=EXIT_TIMEOUT_SECONDS)
+
+
 async def _send_to_group(account_id: UUID, resources: tuple[str, ...]) -> None:
     event = {"type": "send.invalidation", "resources": resources}
     try:
@@ -49,5 +54,5 @@ def _get_event_loop() -> asyncio.AbstractEventLoop:
     """Start one loop per process: it keeps its Redis connection, and requests never wait for it."""
     event_loop = asyncio.new_event_loop()
     threading.Thread(target=event_loop.run_forever, name="invalidation", daemon=True).start()
-    atexit.register(lambda: wait(set(_pending_publications), timeout=EXIT_TIMEOUT_SECONDS))
+    atexit.register(wait_for_publications)
     return event_loop

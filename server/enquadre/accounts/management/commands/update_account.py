@@ -5,6 +5,7 @@ from django.core.management.base import BaseCommand, CommandParser
 
 from enquadre.accounts.models import Account
 from enquadre.accounts.subscriptions import save_subscription
+from enquadre.core.invalidation import wait_for_publications
 
 
 class Command(BaseCommand):
@@ -24,6 +25,7 @@ class Command(BaseCommand):
         if options["subscription"]:
             account.subscription_active = options["subscription"] == "active"
         save_subscription(account)
+        wait_for_publications()
         self.stdout.write(
             f"{account.owner_email}: plan={account.plan}, subscription_active={account.subscription_active}"
         )
