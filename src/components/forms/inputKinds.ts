@@ -2,6 +2,7 @@ import type { TextInputProps } from 'react-native';
 import isEmail from 'validator/lib/isEmail';
 
 import { i18next } from '@/i18n';
+import { formatCnpj } from '@/utils/cnpj';
 import { formatCpf, isValidCpf } from '@/utils/cpf';
 import { formatCents, maskMoney } from '@/utils/money';
 import { formatPhone, parsePhone } from '@/utils/phone';
@@ -14,7 +15,8 @@ type InputKindDefinition = {
   findError?: (text: string) => string | undefined;
 };
 
-export type InputKind = 'text' | 'multiline' | 'name' | 'email' | 'phone' | 'cpf' | 'money' | 'integer';
+export type InputKind =
+  'text' | 'multiline' | 'name' | 'email' | 'phone' | 'cpf' | 'cnpj' | 'money' | 'integer';
 
 /** The keyboard, mask and validation of each kind of value. */
 export const INPUT_KINDS: Record<InputKind, InputKindDefinition> = {
@@ -35,6 +37,10 @@ export const INPUT_KINDS: Record<InputKind, InputKindDefinition> = {
     inputProps: { inputMode: 'numeric', placeholder: '000.000.000-00' },
     maskText: formatCpf,
     findError: (text) => (isValidCpf(text) ? undefined : i18next.t('errors.invalid_cpf')),
+  },
+  cnpj: {
+    inputProps: { autoCapitalize: 'characters', autoCorrect: false, placeholder: '00.000.000/0000-00' },
+    maskText: formatCnpj,
   },
   money: { inputProps: { inputMode: 'numeric', placeholder: formatCents(0) }, maskText: maskMoney },
   integer: { inputProps: { inputMode: 'numeric', selectTextOnFocus: true }, maskText: extractDigits },
