@@ -6555,9 +6555,15 @@ components:
           nullable: true
         person_name:
           type: string
+        payment_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
       required:
       - kind
       - patient_id
+      - payment_ids
       - person_name
       - requirement
     InvoiceOutcomeRequest:
@@ -8475,6 +8481,9 @@ components:
     ReceiptFileEmailRequest:
       type: object
       properties:
+        email_id:
+          type: string
+          format: uuid
         role:
           enum:
           - owner
@@ -8482,6 +8491,7 @@ components:
           type: string
           x-spec-enum-id: 94d01539215e1f7f
       required:
+      - email_id
       - role
     ReceiptFileRecipient:
       type: object

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import chain
 from uuid import UUID
 
 from django.db import models
@@ -17,6 +18,7 @@ from enquadre.invoices.descriptions import describe_nfse, describe_receipt
 from enquadre.invoices.gateway import get_invoice_gateway
 from enquadre.invoices.models import Invoice, TaxSettings
 from enquadre.invoices.payments import get_uncovered_payments
+from enquadre.patients.models import Patient
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,8 @@ class MissingItem:
     patient_id: UUID | None = None
     # The person whose CPF is missing.
     person_name: str = ""
+    # The patient's payments. Without them, the rest of the selection does not need this item.
+    payment_ids: Sequence[UUID] = ()
 
 
 def build_drafts(payment_ids: Iterable[UUID], *, kind: str) -> list[Draft]:
@@ -60,15 +64,15 @@ def find_missing_items(drafts: Sequence[Draft], *, kind: str) -> list[MissingIte
     if not drafts:
         return []
     items = [MissingItem(kind, requirement) for requirement in _find_issuer_requirements(kind)]
-    patients = {payment.patient for draft in drafts for payment in draft.payments if payment.patient}
-    for patient in sorted(patients, key=lambda patient: patient.name):
-        if (patient.payer_name or patient.guardian_name) and not patient.billing_cpf:
-            requirement = Requirement.PAYER_CPF if patient.payer_name else Requirement.GUARDIAN_CPF
-            items.append(MissingItem(kind, requirement, patient.id, patient.billing_name))
-        is_own_payer = not patient.payer_name and not patient.guardian_name
-        if not patient.cpf and (is_own_payer or kind == InvoiceKind.HEALTH_RECEIPT):
-            items.append(MissingItem(kind, Requirement.PATIENT_CPF, patient.id, patient.name))
-    return items
+    payment_ids_by_patient: dict[Patient, list[UUID]] = defaultdict(list)
+    for payment in chain.from_iterable(draft.payments for draft in drafts):
+        if payment.patient:
+            payment_ids_by_patient[payment.patient].append(payment.id)
+    return items + [
+        MissingItem(kind, requirement, patient.id, person_name, payment_ids)
+        for patient, payment_ids in payment_ids_by_patient.items()
+        for requirement, person_name in _find_missing_cpfs(patient, kind=kind)
+    ]
 
 
 def _group_by_payer(payments: Iterable[Payment]) -> list[list[Payment]]:
@@ -112,3 +116,12 @@ def _find_issuer_requirements(kind: str) -> Iterator[Requirement]:
                 yield Requirement.CERTIFICATE_RENEWAL
     if issues_under_cpf and not get_active_account().cpf:
         yield Requirement.ACCOUNT_CPF
+
+
+def _find_missing_cpfs(patient: Patient, *, kind: str) -> Iterator[tuple[Requirement, str]]:
+    """Yield each missing CPF with its owner's name. An NFS-e needs only the payer's."""
+    is_own_payer = not patient.payer_name and not patient.guardian_name
+    if not is_own_payer and not patient.billing_cpf:
+        yield Requirement.PAYER_CPF if patient.payer_name else Requirement.GUARDIAN_CPF, patient.billing_name
+    if not patient.cpf and (is_own_payer or kind == InvoiceKind.HEALTH_RECEIPT):
+        yield Requirement.PATIENT_CPF, patient.name

@@ -13,6 +13,10 @@ class RequestRejectedError(Exception):
         super().__init__(f"Request was rejected with codes={list(descriptions_by_code)}")
         self.descriptions_by_code = descriptions_by_code
 
+    @property
+    def detail(self) -> str:
+        return "\n".join(f"{text} ({code})" for code, text in self.descriptions_by_code.items())
+
 
 class CertificateRefusedError(Exception):
     """The request was not read, because its client certificate was refused."""

@@ -59,6 +59,8 @@ class ReceiptFile(AccountOwnedModel):
     year = models.PositiveSmallIntegerField()
     # The first time that the file was shared or e-mailed.
     exported_at = models.DateTimeField(null=True)
+    # The device's id for the latest e-mail, so that a replayed request sends no second copy.
+    last_email_id = models.UUIDField(null=True)
 
 
 class Invoice(AccountOwnedModel):

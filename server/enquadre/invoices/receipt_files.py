@@ -2,7 +2,9 @@
 
 import csv
 import logging
+from datetime import timedelta
 from io import StringIO
+from uuid import UUID
 
 from django.core.mail import EmailMessage
 from django.db.models import QuerySet
@@ -12,15 +14,17 @@ from django.utils.translation import gettext as _
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import ConflictError
 from enquadre.core.mail import is_mail_available
+from enquadre.core.rate_limits import RateLimit
 from enquadre.finances.models import FinanceSettings
 from enquadre.invoices.choices import InvoiceState
 from enquadre.invoices.models import Invoice, ReceiptFile
 from enquadre.invoices.states import publish_invoice_changes
-from enquadre.invoices.text import fold_to_ascii
+from enquadre.invoices.text import fold_to_ascii, reduce_to_one_line
 
 MAX_ROW_COUNT = 1000
 SELF_EMPLOYMENT_INCOME_CODE = "R01.001.001"
 PSYCHOLOGIST_OCCUPATION_CODE = "255"
+EMAIL_RATE_LIMIT = RateLimit(name="receipt-email", max_attempt_count=15, window=timedelta(minutes=15))
 
 logger = logging.getLogger(__name__)
 
@@ -65,20 +69,22 @@ def list_recipients() -> dict[str, str]:
     return addresses
 
 
-def email_receipt_file(receipt_file: ReceiptFile, *, role: str) -> None:
+def email_receipt_file(receipt_file: ReceiptFile, *, email_id: UUID, role: str) -> None:
+    """Send the file with its instructions. Needs the row lock."""
+    if receipt_file.last_email_id == email_id:
+        return
+    EMAIL_RATE_LIMIT.consume_attempt(str(receipt_file.account_id))
     address = list_recipients().get(role)
     if address is None:
         raise ConflictError(code="receipt_email_failed", message=f"role={role} has no usable address")
-    names = {"name": get_active_account().name, "year": receipt_file.year}
-    subject = _("Receita Saúde receipts of %(name)s (%(year)s)") % names
-    message = EmailMessage(" ".join(subject.split()), _build_instructions(), to=[address])
-    # A text/csv attachment would have its CRLF line endings rewritten.
-    message.attach(get_filename(receipt_file), build_receipt_csv(receipt_file), "application/octet-stream")
+    message = _build_message(receipt_file, address)
     try:
         message.send()
-    except OSError as error:
+    except (OSError, UnicodeError) as error:
         logger.warning("receipt_file_id=%s was not e-mailed: %s", receipt_file.id, type(error).__name__)
         raise ConflictError(code="receipt_email_failed", message="The SMTP server failed") from error
+    receipt_file.last_email_id = email_id
+    receipt_file.save(update_fields=["last_email_id"])
     _record_export(receipt_file)
 
 
@@ -90,6 +96,16 @@ def confirm_import(receipt_file: ReceiptFile) -> None:
 def _record_export(receipt_file: ReceiptFile) -> None:
     ReceiptFile.objects.filter(id=receipt_file.id, exported_at=None).update(exported_at=timezone.now())
     publish_invoice_changes()
+
+
+def _build_message(receipt_file: ReceiptFile, address: str) -> EmailMessage:
+    account = get_active_account()
+    names = {"name": reduce_to_one_line(account.name), "year": receipt_file.year}
+    subject = _("Receita Saúde receipts of %(name)s (%(year)s)") % names
+    message = EmailMessage(subject, _build_instructions(), to=[address], reply_to=[account.owner_email])
+    # A text/csv attachment would have its CRLF line endings rewritten.
+    message.attach(get_filename(receipt_file), build_receipt_csv(receipt_file), "application/octet-stream")
+    return message
 
 
 def _build_instructions() -> str:

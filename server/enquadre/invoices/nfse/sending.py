@@ -39,8 +39,7 @@ def send_request(invoice: Invoice) -> None:
         else:
             _issue_nfse(invoice, identity)
     except RequestRejectedError as error:
-        detail = "\n".join(f"{text} ({code})" for code, text in error.descriptions_by_code.items())
-        refuse_request(invoice, get_error_reason(error.descriptions_by_code), detail=detail)
+        refuse_request(invoice, get_error_reason(error.descriptions_by_code), detail=error.detail)
     except CertificateRefusedError:
         if was_sent_before:
             # The earlier send may have succeeded, and only a lookup with a valid certificate can tell.

@@ -97,6 +97,7 @@ class InvoiceMissingItemSerializer(serializers.Serializer[MissingItem]):
     requirement = serializers.ChoiceField(Requirement.choices)
     patient_id = serializers.UUIDField(allow_null=True)
     person_name = serializers.CharField()
+    payment_ids = serializers.ListField(child=serializers.UUIDField())
 
 
 class InvoicePreviewSerializer(serializers.Serializer[Any]):

@@ -14,10 +14,12 @@ class WaitingReceiptFileSerializer(serializers.Serializer[Any]):
 
 
 class ReceiptFileEmailSerializer(serializers.Serializer[Any]):
+    email_id = serializers.UUIDField()
     role = serializers.ChoiceField(RECIPIENT_ROLES)
 
 
-class ReceiptFileRecipientSerializer(ReceiptFileEmailSerializer):
+class ReceiptFileRecipientSerializer(serializers.Serializer[Any]):
+    role = serializers.ChoiceField(RECIPIENT_ROLES)
     address = serializers.EmailField()
 
 

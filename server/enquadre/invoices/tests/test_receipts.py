@@ -1,3 +1,4 @@
+import uuid
 from smtplib import SMTPServerDisconnected
 from unittest.mock import Mock
 
@@ -46,6 +47,12 @@ def receipt(issue_documents):
 @pytest.fixture
 def file_path(receipt):
     return f"/receipt-files/{receipt.receipt_file_id}"
+
+
+@pytest.fixture
+def email_file(post_action, file_path):
+    email_id = uuid.uuid4()
+    return lambda role: post_action(f"{file_path}/email", {"email_id": email_id, "role": role})
 
 
 @pytest.fixture
@@ -178,29 +185,44 @@ def test_retry_puts_rejected_receipt_in_new_file(receipt, report_outcome, post_a
     assert Invoice.objects.get(state="queued").receipt_file_id != receipt.receipt_file_id
 
 
-def test_email_attaches_exported_bytes(post_action, file_path, mailoutbox):
+def test_email_attaches_exported_bytes(email_file, post_action, file_path, mailoutbox):
     FinanceSettingsFactory(accountant_email="contador@example.com")
 
-    post_action(f"{file_path}/email", {"role": "accountant"})
+    email_file("accountant")
 
     [email] = mailoutbox
     attachment = email.message().get_payload(1).get_payload(decode=True)
     assert (email.to, attachment) == (["contador@example.com"], post_action(f"{file_path}/export").content)
 
 
-def test_email_warns_against_second_import(post_action, file_path, mailoutbox):
-    post_action(f"{file_path}/email", {"role": "owner"})
+def test_email_warns_against_second_import(email_file, mailoutbox):
+    email_file("owner")
 
     assert "Uma segunda importação duplica todos os recibos." in mailoutbox[0].body
 
 
-def test_email_requires_saved_accountant(post_action, file_path):
-    assert post_action(f"{file_path}/email", {"role": "accountant"}).status_code == 409
+def test_email_requires_saved_accountant(email_file):
+    assert email_file("accountant").status_code == 409
 
 
-def test_smtp_failure_is_reported(post_action, file_path, monkeypatch):
+def test_smtp_failure_is_reported(email_file, monkeypatch):
     monkeypatch.setattr(EmailMessage, "send", Mock(side_effect=SMTPServerDisconnected))
 
-    response = post_action(f"{file_path}/email", {"role": "owner"})
+    response = email_file("owner")
 
     assert (response.json()["code"], ReceiptFile.objects.get().exported_at) == ("receipt_email_failed", None)
+
+
+def test_replayed_email_request_sends_once(email_file, mailoutbox):
+    email_file("owner")
+    email_file("owner")
+
+    assert len(mailoutbox) == 1
+
+
+def test_receipt_locks_entry_amount(receipt, api_client):
+    entry = FinanceEntry.objects.first()
+
+    response = api_client.patch(f"/finance-entries/{entry.id}", {"amount": "1.00"})
+
+    assert (response.status_code, FinanceEntry.objects.get(id=entry.id).amount) == (409, 200)

@@ -1,3 +1,4 @@
+from django.db import transaction
 from django.db.models import Count
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
@@ -61,8 +62,9 @@ class ReceiptFileViewSet(AccountScopedViewSet[ReceiptFile]):
 
     @extend_schema(request=ReceiptFileEmailSerializer, responses={204: None})
     @action(detail=True, methods=["post"], url_path="email")
+    @transaction.atomic
     def email_file(self, request: Request, pk: str) -> Response:
-        file = self.get_object()
+        file = self.get_locked_object()
         receipt_files.email_receipt_file(file, **parse_input(ReceiptFileEmailSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

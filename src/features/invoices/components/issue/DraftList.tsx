@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/client';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Typography } from '@/components/ui/Typography';
+import { joinDetails } from '@/utils/text';
+
+import { formatTotalAmount } from '../../amounts';
+import { useShortDateFormatter } from '../../useShortDateFormatter';
+
+const MAX_VISIBLE_COUNT = 40;
+
+type DraftListProps = { label: string; drafts: Schemas['InvoiceDraft'][] };
+
+export function DraftList({ label, drafts }: DraftListProps): ReactNode {
+  const { t } = useTranslation('invoices');
+  const formatShortDate = useShortDateFormatter();
+  const hiddenDrafts = drafts.slice(MAX_VISIBLE_COUNT);
+  return (
+    <RowGroup label={label}>
+      {drafts.slice(0, MAX_VISIBLE_COUNT).map((draft, index) => (
+        <ListRow
+          key={index}
+          title={draft.payer_name || t('noPayer')}
+          subtitle={joinDetails(
+            draft.payment_count > 1
+              ? t('issue.paymentCount', { count: draft.payment_count })
+              : formatShortDate(draft.date),
+            draft.patient_name !== '' &&
+              draft.patient_name !== draft.payer_name &&
+              t('issue.forPatient', { name: draft.patient_name }),
+          )}
+          trailing={<Typography variant="rowTitle">{formatTotalAmount([draft])}</Typography>}
+        />
+      ))}
+      {hiddenDrafts.length > 0 && (
+        <ListRow
+          title={t('issue.more', { count: hiddenDrafts.length })}
+          trailing={<Typography variant="rowTitle">{formatTotalAmount(hiddenDrafts)}</Typography>}
+        />
+      )}
+    </RowGroup>
+  );
+}
