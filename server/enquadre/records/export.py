@@ -160,19 +160,17 @@ def _build_note_entry(note: ProgressNote, texts: dict[str, str]) -> Entry:
         heading=format_long_date(note.clinical_date),
         detail=" · ".join(details),
         fields=[(str(NOTE_FIELD_LABELS[name]), text) for name, text in texts.items() if text],
-        footnote=" · ".join(footnotes),
+        footnote="\n".join(footnotes),
     )
 
 
 def _describe_authorship(text: ProgressNote | Formulation) -> str:
     account = get_active_account()
-    parts = [account.name]
-    if account.reg_number:
-        parts.append(f"CRP {account.reg_number}")
-    parts.append(_("Written on %(instant)s") % {"instant": _format_instant(text.created_at)})
+    author = f"{account.name} · CRP {account.reg_number}" if account.reg_number else account.name
+    lines = [f"{author} · " + _("Written on %(instant)s") % {"instant": _format_instant(text.created_at)}]
     if text.revision_number > 1:
-        parts.append(_("Last edited on %(instant)s") % {"instant": _format_instant(text.updated_at)})
-    return " · ".join(parts)
+        lines.append(_("Last edited on %(instant)s") % {"instant": _format_instant(text.updated_at)})
+    return "\n".join(lines)
 
 
 def _format_instant(instant: datetime) -> str:

@@ -5,9 +5,8 @@
 
 #let render-entry(entry) = {
   if entry.heading != "" {
-    block(above: 1.8em, below: 0.9em, sticky: true, grid(
+    block(above: 2.2em, below: 0.9em, sticky: true, grid(
       columns: (1fr, auto),
-      column-gutter: 12pt,
       align: bottom,
       stroke: (bottom: dotted-stroke),
       inset: (bottom: 6pt),
@@ -15,7 +14,7 @@
     ))
   }
   for (label, value) in entry.fields {
-    if label == "" { block(value) } else { render-field(label, value) }
+    block(above: 1.4em, if label == "" { value } else { render-field(label, value) })
   }
   if entry.footnote != "" { block(above: 1.1em, render-remark(entry.footnote)) }
 }

@@ -1,5 +1,28 @@
 import type { RecordRoutes } from '@/routes/records';
 
 import type { Feature } from '../Feature';
+import { EditFormulationScreen } from './screens/EditFormulationScreen';
+import { EditNoteScreen } from './screens/EditNoteScreen';
+import { ExportRecordScreen } from './screens/ExportRecordScreen';
+import { FormulationConflictScreen } from './screens/FormulationConflictScreen';
+import { FormulationRevisionsScreen } from './screens/FormulationRevisionsScreen';
+import { NewNoteScreen } from './screens/NewNoteScreen';
+import { NoteConflictScreen } from './screens/NoteConflictScreen';
+import { NoteDetailScreen } from './screens/NoteDetailScreen';
+import { NoteRevisionsScreen } from './screens/NoteRevisionsScreen';
+import { createNoteWrite, editFormulationWrite, editNoteWrite } from './writes';
 
-export const recordsFeature: Feature<RecordRoutes> = { screens: {}, writes: [] };
+export const recordsFeature: Feature<RecordRoutes> = {
+  screens: {
+    EditFormulation: { component: EditFormulationScreen, isForm: true },
+    EditNote: { component: EditNoteScreen, isForm: true },
+    ExportRecord: { component: ExportRecordScreen },
+    FormulationConflict: { component: FormulationConflictScreen, isForm: true },
+    FormulationRevisions: { component: FormulationRevisionsScreen },
+    NewNote: { component: NewNoteScreen, isForm: true },
+    NoteConflict: { component: NoteConflictScreen, isForm: true },
+    NoteDetail: { component: NoteDetailScreen },
+    NoteRevisions: { component: NoteRevisionsScreen },
+  },
+  writes: [createNoteWrite, editFormulationWrite, editNoteWrite],
+};

@@ -1,5 +1,8 @@
 import type { Session } from '@/features/scheduling/queries';
 
-export function useLacksNote(_session: Session): boolean {
-  return false;
+import { useSessionNoteId } from './useSessionNoteId';
+
+export function useLacksNote(session: Session): boolean {
+  const isDone = session.status === 'done';
+  return useSessionNoteId(session, { isEnabled: isDone }) === null && isDone;
 }

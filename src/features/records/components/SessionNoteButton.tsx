@@ -1,7 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ActionButton } from '@/components/ui/ActionButton';
 import type { Session } from '@/features/scheduling/queries';
 
-export function SessionNoteButton(_props: { session: Session }): ReactNode {
-  return null;
+import { getNewNoteDraftName, useHasDraft } from '../drafts';
+import { useSessionNoteId } from '../useSessionNoteId';
+
+export function SessionNoteButton({ session }: { session: Session }): ReactNode {
+  const { t } = useTranslation('records');
+  const navigation = useNavigation();
+  const noteId = useSessionNoteId(session);
+  const newNoteParams = { patientId: session.patient, sessionId: session.id };
+  const hasDraft = useHasDraft(getNewNoteDraftName(newNoteParams));
+
+  // A draft stays reachable even if a summary or another device has since given the session a note.
+  if (noteId && !hasDraft) {
+    return (
+      <ActionButton
+        variant="secondary"
+        icon="reader-outline"
+        label={t('notes.open')}
+        onPress={() => navigation.navigate('NoteDetail', { noteId })}
+      />
+    );
+  }
+  return (
+    <ActionButton
+      variant={session.status === 'done' ? 'primary' : 'secondary'}
+      icon="create-outline"
+      label={t(hasDraft ? 'drafts.continue' : 'notes.write')}
+      onPress={() => navigation.navigate('NewNote', newNoteParams)}
+    />
+  );
 }

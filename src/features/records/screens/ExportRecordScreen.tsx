@@ -1,0 +1,139 @@
+import { randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { readFile } from '@/api/client';
+import { SyncBanner } from '@/components/data/SyncBanner';
+import { usePdfExport } from '@/components/data/usePdfExport';
+import { FieldRow } from '@/components/forms/FieldRow';
+import { FormSwitch } from '@/components/forms/FormChoices';
+import { FormDateTime } from '@/components/forms/FormDateTime';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenContent } from '@/components/layout/ScreenContent';
+import { ScreenFooter } from '@/components/layout/ScreenFooter';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { IconAvatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Typography } from '@/components/ui/Typography';
+import { usePatient } from '@/features/patients/queries';
+import type { ScreenProps } from '@/routes';
+import { useAccount, useAccountCalendar } from '@/sync/useAccount';
+import { addMonths, getMonth, getMonthRange } from '@/utils/plainDates';
+
+const SECTION_ICONS = {
+  anamnesis: 'clipboard-outline',
+  formulation: 'git-network-outline',
+  notes: 'create-outline',
+  transcripts: 'mic-outline',
+} as const;
+const DEFAULT_PERIOD_MONTH_COUNT = 6;
+
+type Section = keyof typeof SECTION_ICONS;
+const SECTIONS = Object.keys(SECTION_ICONS) as Section[];
+
+export function ExportRecordScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'ExportRecord'>): ReactNode {
+  const { t } = useTranslation('records');
+  const name = usePatient(params.patientId).data?.name;
+  const hasRegistration = useAccount().reg_number !== '';
+  const { currentDate } = useAccountCalendar();
+  const { control, getValues } = useForm({
+    defaultValues: {
+      sections: { anamnesis: true, formulation: true, notes: true, transcripts: false },
+      hasPeriod: false,
+      period: {
+        start_date: getMonthRange(addMonths(getMonth(currentDate), -DEFAULT_PERIOD_MONTH_COUNT)).startDate,
+        end_date: currentDate,
+      },
+    },
+  });
+  const [sections, hasPeriod] = useWatch({ control, name: ['sections', 'hasPeriod'] });
+  const limitsNotes = sections.notes && hasPeriod;
+  const isEmpty = !sections.anamnesis && !sections.formulation && !sections.notes;
+
+  const { share, print } = usePdfExport((api) => {
+    const body = {
+      id: randomUUID(),
+      patient: params.patientId,
+      sections: SECTIONS.filter((section) => sections[section]),
+      note_period: limitsNotes ? getValues('period') : undefined,
+    };
+    return readFile(
+      api.POST('/record-exports', { body, parseAs: 'arrayBuffer' }),
+      t('export.fileName', { name }),
+    );
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('export.title')} exit="back" />
+      <ScreenContent>
+        <SyncBanner />
+        <Typography color="textSecondary">{t('export.introduction', { name })}</Typography>
+        {!hasRegistration && (
+          <Banner
+            tone="warning"
+            message={t('export.missingCrp')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        )}
+        <RowGroup label={t('export.sectionsLabel')}>
+          {SECTIONS.map((section) => (
+            <FormSwitch
+              key={section}
+              control={control}
+              name={`sections.${section}`}
+              label={t(`export.sections.${section}`)}
+              description={section === 'transcripts' ? t('export.transcriptsHint') : undefined}
+              isDisabled={section === 'transcripts' && !sections.notes}
+              leading={<IconAvatar icon={SECTION_ICONS[section]} />}
+            />
+          ))}
+        </RowGroup>
+        {sections.notes && (
+          <RowGroup>
+            <FormSwitch
+              control={control}
+              name="hasPeriod"
+              label={t('export.period')}
+              leading={<IconAvatar icon="calendar-clear-outline" />}
+            />
+          </RowGroup>
+        )}
+        {limitsNotes && (
+          <FieldRow minWidths={[200, 200]}>
+            <FormDateTime
+              control={control}
+              name="period.start_date"
+              mode="date"
+              label={t('export.startDate')}
+            />
+            <FormDateTime control={control} name="period.end_date" mode="date" label={t('export.endDate')} />
+          </FieldRow>
+        )}
+      </ScreenContent>
+      <ScreenFooter>
+        <ActionButton
+          icon="share-outline"
+          label={t('export.share')}
+          isBusy={share.isRunning}
+          isDisabled={isEmpty || print.isRunning}
+          onPress={share.run}
+        />
+        <ActionButton
+          variant="secondary"
+          icon="print-outline"
+          label={t('export.print')}
+          isBusy={print.isRunning}
+          isDisabled={isEmpty || share.isRunning}
+          onPress={print.run}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
