@@ -15,6 +15,10 @@ def test_text_is_rendered_literally(text):
     assert text in render_text(text)
 
 
+def test_tab_separates_words():
+    assert "sono ruim" in render_text("sono\truim")
+
+
 def test_letterhead_has_registration_number():
     assert "CRP 06/154321" in render_text("")
 

@@ -35,6 +35,8 @@
   show heading.where(level: 1): set text(size: 15pt)
   show heading.where(level: 2): set text(size: 11.5pt, weight: 600)
   show heading: set block(above: 1.6em, below: 0.9em)
+  // Typst gives a tab no width, which would join the words around it.
+  show "\t": "    "
   // Lets a word longer than a line break instead of running off the page.
   show regex("\S{45,}"): word => word.text.clusters().map(box).join()
   body

@@ -1,4 +1,5 @@
 import uuid
+from base64 import b64encode
 from datetime import date
 
 import pytest
@@ -98,6 +99,14 @@ def test_pages_list_notes_of_one_date_once_each(api_client, patient):
     last_page = get_page(api_client, patient, cursor=first_page["next_cursor"])
 
     assert get_note_ids(first_page, last_page) == [note.id for note in reversed(notes)]
+
+
+@pytest.mark.parametrize("path", ["/notes", "/notes/{id}/revisions"])
+def test_cursor_with_malformed_position_is_refused(api_client, path):
+    note = ProgressNoteFactory()
+    query = {"patient": note.patient_id, "cursor": b64encode(b"p=x")}
+
+    assert api_client.get(path.format(id=note.id), query).status_code == 404
 
 
 def test_list_query_count_is_constant(api_client, patient, django_assert_max_num_queries):
