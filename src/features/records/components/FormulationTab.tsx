@@ -47,7 +47,9 @@ function FormulationContent({
     <>
       <Card>
         <Row wraps gap="sm" justify="space-between">
-          <Typography variant="label">{joinDetails(t('revisions.editedAt'), formatInstant(formulation.updated_at))}</Typography>
+          <Typography variant="label">
+            {joinDetails(t('revisions.editedAt'), formatInstant(formulation.updated_at))}
+          </Typography>
           <PendingSyncChip rowId={getFormulationRowId(patientId)} />
         </Row>
         <LongText text={formulation.body} />
