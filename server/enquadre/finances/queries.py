@@ -6,14 +6,23 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import BooleanField, F, Func, Q, QuerySet
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.finances.choices import EntryType
-from enquadre.finances.models import OPEN_PACKAGE_CONDITION, FinanceEntry, Package
+from enquadre.finances.models import OPEN_PACKAGE_CONDITION, FinanceEntry, Package, Payment
 from enquadre.finances.months import get_month_end, get_month_range
 from enquadre.scheduling.models import Session
 from enquadre.scheduling.statuses import OPEN_STATUSES
+
+
+class EqualsAny(Func):
+    """`column = ANY(array)` uses the index of `column`; a join or IN scans the whole history."""
+
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
 
 
 def get_pending_entries() -> QuerySet[FinanceEntry]:
@@ -25,11 +34,13 @@ def get_receivable_entries() -> QuerySet[FinanceEntry]:
 
 
 def get_settled_entries(month: date) -> QuerySet[FinanceEntry]:
-    return FinanceEntry.objects.filter(
-        # Naming the payment's account lets PostgreSQL use the payment_month index.
-        payment__account=get_active_account(),
-        payment__date__range=get_month_range(month),
-    )
+    payment_ids = Payment.objects.filter(date__range=get_month_range(month)).values("id")
+    return FinanceEntry.objects.filter(EqualsAny(F("payment"), ArraySubquery(payment_ids)))
+
+
+def get_month_entries(month: date) -> QuerySet[FinanceEntry]:
+    """The entries that were settled in `month`, and the pending ones that are due in it."""
+    return get_settled_entries(month) | get_pending_entries().filter(due_date__range=get_month_range(month))
 
 
 def lock_entries(entries: QuerySet[FinanceEntry]) -> list[FinanceEntry]:

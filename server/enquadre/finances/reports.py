@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from uuid import UUID
 
 from django.db.models import Sum
 
@@ -14,7 +15,6 @@ from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.finances.months import get_month_range
 from enquadre.finances.queries import get_settled_entries
 from enquadre.finances.summary import ZERO
-from enquadre.patients.models import Patient
 
 
 @dataclass(frozen=True)
@@ -63,11 +63,9 @@ def compute_report_totals(month: date) -> ReportTotals:
     )
 
 
-def find_patients_without_cpf(month: date) -> list[Patient]:
-    """Return the patients of the month's payments who lack their own CPF or their payer's."""
-    payments = Payment.objects.filter(date__range=get_month_range(month))
-    patients = Patient.objects.filter(id__in=payments.values("patient")).defer("notes").order_by("name")
-    return [patient for patient in patients if not (patient.cpf and patient.billing_cpf)]
+def list_reported_patient_ids(month: date) -> list[UUID]:
+    payments = Payment.objects.filter(date__range=get_month_range(month), patient__isnull=False)
+    return list(payments.order_by("patient").values_list("patient", flat=True).distinct())
 
 
 def list_payment_rows(month: date) -> list[PaymentRow]:

@@ -32,5 +32,5 @@ class ReportTotalsSerializer(serializers.Serializer[Any]):
 
 class FinanceReportSerializer(serializers.Serializer[Any]):
     totals = ReportTotalsSerializer()
-    patient_ids_without_cpf = serializers.ListField(child=serializers.UUIDField())
+    patient_ids = serializers.ListField(child=serializers.UUIDField())
     last_delivery = ReportDeliverySerializer(allow_null=True)

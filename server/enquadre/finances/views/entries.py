@@ -12,11 +12,9 @@ from enquadre.core.serializers import parse_input
 from enquadre.core.views import PartialUpdateMixin, RepeatableCreateMixin, RepeatableDestroyMixin
 from enquadre.finances.entries import create_entry, delete_entry, update_entry
 from enquadre.finances.models import FinanceEntry
-from enquadre.finances.months import get_month_range
 from enquadre.finances.queries import (
-    get_pending_entries,
+    get_month_entries,
     get_receivable_entries,
-    get_settled_entries,
     lock_entries,
 )
 from enquadre.finances.resources import publish_finance_changes
@@ -47,9 +45,7 @@ class FinanceEntryViewSet(
     @extend_schema(parameters=[MonthQuerySerializer])
     def list(self, request: Request) -> Response:
         """The entries that were settled in `month`, and the pending ones that are due in it."""
-        month = parse_month(request)
-        pending_entries = get_pending_entries().filter(due_date__range=get_month_range(month))
-        return Response(serialize_entries(get_settled_entries(month)) + serialize_entries(pending_entries))
+        return Response(serialize_entries(get_month_entries(parse_month(request))))
 
     @extend_schema(responses=FinanceEntrySerializer(many=True))
     @action(detail=False, url_path="receivable", pagination_class=DueDatePagination)

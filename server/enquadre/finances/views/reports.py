@@ -10,7 +10,7 @@ from enquadre.core.views import AccountScopedView, RepeatableCreateMixin
 from enquadre.finances.models import ReportDelivery
 from enquadre.finances.report_files import render_report_csv, render_report_pdf
 from enquadre.finances.report_mail import deliver_report
-from enquadre.finances.reports import compute_report_totals, find_patients_without_cpf
+from enquadre.finances.reports import compute_report_totals, list_reported_patient_ids
 from enquadre.finances.serializers.fields import MonthQuerySerializer, parse_month
 from enquadre.finances.serializers.reports import FinanceReportSerializer, ReportDeliverySerializer
 
@@ -18,13 +18,13 @@ from enquadre.finances.serializers.reports import FinanceReportSerializer, Repor
 class FinanceReportView(AccountScopedView):
     @extend_schema(parameters=[MonthQuerySerializer], responses=FinanceReportSerializer)
     def get(self, request: Request) -> Response:
-        """The report's totals, what it lacks, and its latest delivery to the accountant."""
+        """The report's totals, the patients that it names, and its latest delivery to the accountant."""
         month = parse_month(request)
         delivery = ReportDelivery.objects.filter(month=month).order_by("created_at").last()
         return Response(
             {
                 "totals": compute_report_totals(month),
-                "patient_ids_without_cpf": [patient.id for patient in find_patients_without_cpf(month)],
+                "patient_ids": list_reported_patient_ids(month),
                 "last_delivery": delivery and ReportDeliverySerializer(delivery).data,
             }
         )

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconAvatar } from '@/components/ui/Avatar';
+import { usePatient } from '@/features/patients/queries';
+import { useAccount, useAccountCalendar } from '@/sync/useAccount';
+import type { Tone } from '@/theme';
+import { formatDate } from '@/utils/dateFormatting';
+import { getYear } from '@/utils/plainDates';
+import { capitalizeText, joinDetails } from '@/utils/text';
+
+import { AmountRow } from './AmountRow';
+import { SettleButton } from './SettleButton';
+import { type DisplayStatus, getDisplayStatus, sumSignedCents } from '../entries';
+import type { EntryGroup } from '../entryDays';
+import { describeEntry, describeEntryCount } from '../entryTexts';
+
+export const STATUS_TONES: Record<DisplayStatus, Tone> = {
+  pending: 'warning',
+  overdue: 'danger',
+  received: 'success',
+  paid: 'neutral',
+};
+
+type EntryRowProps = {
+  entries: EntryGroup;
+  showsPatient?: boolean;
+  showsDate?: boolean;
+  /** By default a patient's settled entry opens its payment, and any other entry opens its form. */
+  opensForm?: boolean;
+};
+
+export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryRowProps): ReactNode {
+  const { t } = useTranslation('finances');
+  const navigation = useNavigation();
+  const { currentDate } = useAccountCalendar();
+  const timeZone = useAccount().time_zone;
+  const [entry] = entries;
+  const patient = usePatient(entry.patient ?? undefined).data;
+  const status = getDisplayStatus(entry, currentDate);
+  const tone = STATUS_TONES[status];
+  const description = entries.length > 1 ? describeEntryCount(entries) : describeEntry(entry, timeZone);
+  const title = showsPatient && patient ? patient.name : description;
+  const date = entry.payment?.date ?? entry.due_date;
+  const dateText = formatDate(date, getYear(date) === getYear(currentDate) ? 'shortDayMonth' : 'numeric');
+  const details = joinDetails(
+    title !== description && description,
+    showsDate && (entry.payment ? dateText : t('dueOn', { date: dateText })),
+    entry.payment && t(`methods.${entry.payment.method}`),
+  );
+
+  function openEntry(): void {
+    if (entry.payment && entry.patient !== null && !opensForm) {
+      navigation.navigate('Payment', { paymentId: entry.payment.id });
+    } else {
+      navigation.navigate('EditEntry', { entryId: entry.id });
+    }
+  }
+
+  return (
+    <AmountRow
+      leading={
+        entry.payment ? (
+          <IconAvatar icon={entry.type === 'income' ? 'arrow-down' : 'arrow-up'} tone={tone} />
+        ) : (
+          <SettleButton entry={entry} name={title} tone={tone} />
+        )
+      }
+      title={title}
+      subtitle={capitalizeText(details) || t(`categories.${entry.category}`)}
+      cents={sumSignedCents(entries)}
+      note={{ text: t(`statuses.${status}`), tone }}
+      rowId={entry.id}
+      onPress={openEntry}
+    />
+  );
+}

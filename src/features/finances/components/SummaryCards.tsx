@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
+import { Row } from '@/components/ui/Stack';
+import { Typography } from '@/components/ui/Typography';
+import { convertToCents } from '@/utils/money';
+import type { PlainMonth } from '@/utils/plainDates';
+import { joinDetails } from '@/utils/text';
+
+import { FigureCard } from './FigureCard';
+import { ReceivableParts } from './ReceivableParts';
+import { formatAmount } from '../entryTexts';
+import type { FinanceSummary } from '../queries';
+
+export function SummaryCards({ summary, month }: { summary: FinanceSummary; month: PlainMonth }): ReactNode {
+  const { t } = useTranslation('finances');
+  const navigation = useNavigation();
+  const receivedCents = convertToCents(summary.received_amount);
+  const projectedCents = convertToCents(summary.projected_amount);
+  const progress = projectedCents > 0 ? receivedCents / projectedCents : 0;
+  const progressText = t('cards.receivedShare', { percent: Math.round(progress * 100) });
+  return (
+    <>
+      <FigureCard
+        label={t('cards.projection')}
+        cents={projectedCents}
+        onPress={() => navigation.navigate('Projection', { month })}
+      >
+        <SegmentedProgressBar label={progressText} progress={progress} />
+        <Typography variant="secondary">
+          {joinDetails(
+            progressText,
+            t('cards.stillBooked', { amount: formatAmount(summary.open_session_amount) }),
+          )}
+        </Typography>
+      </FigureCard>
+      <Row wraps gap="md" align="stretch">
+        <FigureCard
+          isCompact
+          label={t('cards.received')}
+          cents={receivedCents}
+          onPress={() => navigation.navigate('MonthFigure', { month, figure: 'received' })}
+        >
+          <Typography variant="secondary">
+            {t('entryCount', { count: summary.received_entry_count })}
+          </Typography>
+        </FigureCard>
+        <FigureCard
+          isCompact
+          label={t('cards.receivable')}
+          cents={convertToCents(summary.receivable_amount)}
+          onPress={() => navigation.navigate('Receivable', { month })}
+        >
+          <ReceivableParts summary={summary} month={month} />
+        </FigureCard>
+        <FigureCard
+          isCompact
+          label={t('cards.expenses')}
+          cents={convertToCents(summary.paid_expense_amount)}
+          onPress={() => navigation.navigate('MonthFigure', { month, figure: 'expenses' })}
+        >
+          <Typography variant="secondary">
+            {t('cards.toPay', { amount: formatAmount(summary.pending_expense_amount) })}
+          </Typography>
+        </FigureCard>
+        <FigureCard
+          isCompact
+          label={t('cards.balance')}
+          cents={convertToCents(summary.balance)}
+          onPress={() => navigation.navigate('MonthFigure', { month, figure: 'balance' })}
+        >
+          <Typography variant="secondary">{t('cards.balanceFormula')}</Typography>
+        </FigureCard>
+      </Row>
+    </>
+  );
+}
