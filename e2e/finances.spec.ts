@@ -14,7 +14,10 @@ function createEntry(account: TestAccount, fields: object) {
 }
 
 function createReceivedEntry(account: TestAccount, fields: object) {
-  return createEntry(account, { payment: { id: randomUUID(), date: getLocalDate(Date.now()), method: 'pix' }, ...fields });
+  return createEntry(account, {
+    payment: { id: randomUUID(), date: getLocalDate(Date.now()), method: 'pix' },
+    ...fields,
+  });
 }
 
 function getCard(page: Page, label: string) {
@@ -30,7 +33,9 @@ async function openTodaySession(page: Page, account: TestAccount) {
   const patient = await account.createPatient();
   await account.createSession({ patient: patient.id, start: getInstantInHours(0), price: '220.00' });
   await openApp(page, account);
-  await getButton(page, /Marina Albuquerque/).first().click();
+  await getButton(page, /Marina Albuquerque/)
+    .first()
+    .click();
 }
 
 async function leaveSessionForFinances(page: Page) {
@@ -38,7 +43,10 @@ async function leaveSessionForFinances(page: Page) {
   await selectTab(page, 'Finances');
 }
 
-test('a package of 1000.00 in three installments is 333.34, 333.33 and 333.33, all pending', async ({ page, account }) => {
+test('a package of 1000.00 in three installments is 333.34, 333.33 and 333.33, all pending', async ({
+  page,
+  account,
+}) => {
   await account.createPatient();
   await openFinances(page, account);
   await getButton(page, 'Packages').click();
@@ -52,7 +60,11 @@ test('a package of 1000.00 in three installments is 333.34, 333.33 and 333.33, a
   await getButton(page, 'Create package').click();
 
   await getButton(page, /Marina.*in 3 installments/).click();
-  await expect(getButton(page, /^Package · \d of 3/)).toHaveText([/333,34.*Pending/, /333,33.*Pending/, /333,33.*Pending/]);
+  await expect(getButton(page, /^Package · \d of 3/)).toHaveText([
+    /333,34.*Pending/,
+    /333,33.*Pending/,
+    /333,33.*Pending/,
+  ]);
 });
 
 test('the cards show 200 received and 150 receivable', async ({ page, account }) => {
@@ -83,7 +95,11 @@ test('a session is marked paid with two taps from the agenda', async ({ page, ac
   await expect(getCard(page, 'Received')).toContainText('R$ 220,00');
 });
 
-test('a missed session charged offline becomes receivable once the connection returns', async ({ page, context, account }) => {
+test('a missed session charged offline becomes receivable once the connection returns', async ({
+  page,
+  context,
+  account,
+}) => {
   await openTodaySession(page, account);
   await context.setOffline(true);
   await getButton(page, 'Missed').click();
@@ -95,7 +111,11 @@ test('a missed session charged offline becomes receivable once the connection re
   await expect(getCard(page, 'Receivable')).toContainText('R$ 220,00');
 });
 
-test('an expense written and paid offline reaches the cards once the connection returns', async ({ page, context, account }) => {
+test('an expense written and paid offline reaches the cards once the connection returns', async ({
+  page,
+  context,
+  account,
+}) => {
   await openFinances(page, account);
   await getCard(page, 'Balance').waitFor();
   await context.setOffline(true);
@@ -112,7 +132,10 @@ test('an expense written and paid offline reaches the cards once the connection 
   await expect(getCard(page, 'Expenses paid')).toContainText('R$ 1.400,00');
 });
 
-test('a month charged in advance and paid with one Pix gives one PDF for reimbursement', async ({ page, account }) => {
+test('a month charged in advance and paid with one Pix gives one PDF for reimbursement', async ({
+  page,
+  account,
+}) => {
   await openTodaySession(page, account);
   const [patient] = await account.callApi('GET', '/patients');
   await account.createSession({ patient: patient.id, start: getInstantInHours(0), price: '200.00' });

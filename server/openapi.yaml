@@ -1307,8 +1307,8 @@ paths:
   /finance-reports:
     get:
       operationId: finance_reports_retrieve
-      description: The report's totals, what it lacks, and its latest delivery to
-        the accountant.
+      description: The report's totals, the patients that it names, and its latest
+        delivery to the accountant.
       parameters:
       - in: query
         name: month
@@ -5932,7 +5932,7 @@ components:
       properties:
         totals:
           $ref: '#/components/schemas/ReportTotals'
-        patient_ids_without_cpf:
+        patient_ids:
           type: array
           items:
             type: string
@@ -5943,7 +5943,7 @@ components:
           nullable: true
       required:
       - last_delivery
-      - patient_ids_without_cpf
+      - patient_ids
       - totals
     FinanceSettings:
       type: object

@@ -61,7 +61,9 @@ test('finances of a patient', async ({ page, t, captureScreen, openSeededApp }) 
 
 test('packages', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();
-  await getButton(page, /Marina Albuquerque/).first().click();
+  await getButton(page, /Marina Albuquerque/)
+    .first()
+    .click();
   await captureScreen('finances-session-package');
   await getButton(page, t('actions.back')).click();
   await selectTab(page, t('tabs.finances'));
@@ -114,7 +116,9 @@ test('a long name, offline', async ({ page, context, account, t, captureScreen }
     payment: { id: randomUUID(), date: getLocalDate(Date.now()), method: 'transfer' },
   });
   await openApp(page, account);
-  await getButton(page, /Maria Antonieta/).first().click();
+  await getButton(page, /Maria Antonieta/)
+    .first()
+    .click();
   await captureScreen('finances-session-price');
   await context.setOffline(true);
   await getButton(page, t('agenda:actions.missed')).click();

@@ -8,6 +8,7 @@ import { AccountProvider } from '@/features/accounts/AccountProvider';
 import { AppLockProvider } from '@/features/accounts/AppLockProvider';
 import { useAuthState } from '@/features/accounts/AuthenticatorProvider';
 import { AppLockOffer } from '@/features/accounts/components/AppLockOffer';
+import { FinancesOfflineCache } from '@/features/finances/components/FinancesOfflineCache';
 import { OfflineCache } from '@/features/offline/components/OfflineCache';
 import { RecordingProvider } from '@/features/recordings/RecordingProvider';
 import { SyncClientContext } from '@/sync/SyncClient';
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactNode {
                       <SignedInNavigator />
                     </RecordingProvider>
                     <OfflineCache />
+                    <FinancesOfflineCache />
                     <AppLockOffer />
                   </OverlayProvider>
                 </ToastProvider>

@@ -47,7 +47,9 @@ export function buildPackage(fields: Partial<Schemas['Package']> = {}): Schemas[
   };
 }
 
-export function buildFinanceSummary(fields: Partial<Schemas['FinanceSummary']> = {}): Schemas['FinanceSummary'] {
+export function buildFinanceSummary(
+  fields: Partial<Schemas['FinanceSummary']> = {},
+): Schemas['FinanceSummary'] {
   return {
     received_amount: '10560.00',
     received_entry_count: 48,
@@ -63,7 +65,9 @@ export function buildFinanceSummary(fields: Partial<Schemas['FinanceSummary']> =
   };
 }
 
-export function buildFinanceSettings(fields: Partial<Schemas['FinanceSettings']> = {}): Schemas['FinanceSettings'] {
+export function buildFinanceSettings(
+  fields: Partial<Schemas['FinanceSettings']> = {},
+): Schemas['FinanceSettings'] {
   return {
     pix_key_type: 'email',
     pix_key: 'helena@example.com',

@@ -3,6 +3,7 @@ import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
 
 import { seriesQuery, type Session } from './queries';
+import { SESSION_RESOURCES } from './resources';
 import { describeSessionFields } from './sessionDescriptions';
 import {
   buildPendingSession,
@@ -13,7 +14,7 @@ import {
 
 export const createSessionWrite: WriteDefinition<Schemas['SessionRequest']> = {
   kind: 'session.create',
-  resources: ['sessions'],
+  resources: SESSION_RESOURCES,
   send: (api, body) => api.POST('/sessions', { body }),
   getRowIds: ({ id }) => [id],
   getCreatedId: ({ id }) => id,
@@ -32,7 +33,7 @@ export const createSessionWrite: WriteDefinition<Schemas['SessionRequest']> = {
 export const createSeriesWrite: WriteDefinition<{ series: Schemas['SeriesRequest']; sessionCount: number }> =
   {
     kind: 'series.create',
-    resources: ['sessions', 'series'],
+    resources: SESSION_RESOURCES,
     send: (api, { series }) => api.POST('/series', { body: series }),
     getRowIds: ({ series }) => [series.id],
     getCreatedId: ({ series }) => series.id,
@@ -62,7 +63,7 @@ type SessionEdit = { session: Session; changes: Schemas['PatchedSessionEditReque
 
 export const editSessionWrite: WriteDefinition<SessionEdit> = {
   kind: 'session.edit',
-  resources: ['sessions', 'series', 'reminders'],
+  resources: SESSION_RESOURCES,
   send: (api, { session, changes }) =>
     api.PATCH('/sessions/{id}', { params: { path: { id: session.id } }, body: changes }),
   getRowIds: ({ session }) => [session.id],
@@ -93,7 +94,7 @@ export const setRenewalWrite: WriteDefinition<{
   renewsAutomatically: boolean;
 }> = {
   kind: 'series.setRenewal',
-  resources: ['sessions', 'series'],
+  resources: SESSION_RESOURCES,
   send: (api, { seriesId, renewsAutomatically }) =>
     api.POST('/series/{id}/renewal', {
       params: { path: { id: seriesId } },

@@ -4,6 +4,7 @@ import { updateQuery, type WriteDefinition } from '@/sync/definitions';
 import { updateRow } from '@/utils/rows';
 
 import type { Session } from './queries';
+import { SESSION_RESOURCES } from './resources';
 import { describeSessionFields } from './sessionDescriptions';
 import { isSessionOpen } from './sessionStatus';
 import { updateCachedSessions, updateCachedStatuses } from './sessionUpdates';
@@ -14,7 +15,7 @@ function isFutureSessionOf(patientId: string, session: Session): boolean {
 
 export const archivePatientWrite: WriteDefinition<{ patientId: string; cancelsFutureSessions: boolean }> = {
   kind: 'patient.archive',
-  resources: ['patients', 'sessions', 'series'],
+  resources: ['patients', ...SESSION_RESOURCES],
   send: (api, { patientId, cancelsFutureSessions }) =>
     api.POST('/patients/{id}/archive', {
       params: { path: { id: patientId } },
@@ -50,7 +51,7 @@ export const restorePatientWrite: WriteDefinition<{ patientId: string }> = {
 
 export const repriceSessionsWrite: WriteDefinition<{ patientId: string; price: string }> = {
   kind: 'patient.reprice',
-  resources: ['sessions', 'series'],
+  resources: SESSION_RESOURCES,
   send: (api, { patientId, price }) =>
     api.POST('/patients/{id}/reprice', { params: { path: { id: patientId } }, body: { price } }),
   getRowIds: ({ patientId }) => [patientId],

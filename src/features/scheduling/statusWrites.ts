@@ -3,6 +3,7 @@ import { i18next } from '@/i18n';
 import type { WriteDefinition } from '@/sync/definitions';
 
 import type { Session } from './queries';
+import { SESSION_RESOURCES } from './resources';
 import { describeSessionFields } from './sessionDescriptions';
 import { isSessionOpen } from './sessionStatus';
 import { updateCachedSessions, updateCachedStatuses } from './sessionUpdates';
@@ -21,7 +22,7 @@ export const changeStatusWrite: WriteDefinition<{
   includesFollowing?: boolean;
 }> = {
   kind: 'session.changeStatus',
-  resources: ['sessions', 'series', 'reminders'],
+  resources: SESSION_RESOURCES,
   send: (api, { session, status, includesFollowing }) =>
     api.POST('/sessions/{id}/status', {
       params: { path: { id: session.id } },
@@ -45,7 +46,7 @@ export const changeStatusWrite: WriteDefinition<{
 
 export const cancelSessionsWrite: WriteDefinition<{ sessionIds: string[] }> = {
   kind: 'sessions.cancel',
-  resources: ['sessions', 'reminders'],
+  resources: SESSION_RESOURCES,
   send: (api, { sessionIds }) => api.POST('/sessions/cancel', { body: { session_ids: sessionIds } }),
   getRowIds: ({ sessionIds }) => sessionIds,
   getOptimisticUpdates: ({ sessionIds }) =>
@@ -59,7 +60,7 @@ export const cancelSessionsWrite: WriteDefinition<{ sessionIds: string[] }> = {
 /** Undoes done, missed or cancelled. */
 export const reopenSessionsWrite: WriteDefinition<{ sessionIds: string[] }> = {
   kind: 'sessions.reopen',
-  resources: ['sessions', 'reminders'],
+  resources: SESSION_RESOURCES,
   send: (api, { sessionIds }) => api.POST('/sessions/reopen', { body: { session_ids: sessionIds } }),
   getRowIds: ({ sessionIds }) => sessionIds,
   getOptimisticUpdates: ({ sessionIds }) =>

@@ -1,13 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, selectSegment } from '@test/actions';
-import { buildEntryPayment, buildFinanceEntry, buildFinanceSummary, buildReceivedEntry } from '@test/factories/finances';
+import {
+  buildEntryPayment,
+  buildFinanceEntry,
+  buildFinanceSummary,
+  buildReceivedEntry,
+} from '@test/factories/finances';
 import { createErrorResponse, type RouteHandler } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
 
 import type { Entry } from '../queries';
 
-const RENT = buildFinanceEntry({ id: 'rent', type: 'expense', category: 'rent', description: 'Room 12', patient: null });
+const RENT = buildFinanceEntry({
+  id: 'rent',
+  type: 'expense',
+  category: 'rent',
+  description: 'Room 12',
+  patient: null,
+});
 
 async function renderFinances(entries: Entry[], handlers: Record<string, RouteHandler> = {}) {
   const app = await renderApp({
@@ -30,7 +41,9 @@ async function renderFinancesOffline(entries: Entry[]) {
 it('shows the overdue and the later part on the receivable card', async () => {
   await renderFinances([]);
 
-  expect(screen.getByRole('button', { name: /Receivable/ })).toHaveTextContent(/2\.200,00.*440,00 overdue.*666,66 due after April/);
+  expect(screen.getByRole('button', { name: /Receivable/ })).toHaveTextContent(
+    /2\.200,00.*440,00 overdue.*666,66 due after April/,
+  );
 });
 
 it('shows the entries of the chosen month only', async () => {
@@ -70,7 +83,9 @@ it('lists only received income behind the received card', async () => {
 
   await pressButton(/^Received/);
 
-  expect(screen.getAllByRole('button', { name: /R\$/ })).toEqual([screen.getByRole('button', { name: /Marina/ })]);
+  expect(screen.getAllByRole('button', { name: /R\$/ })).toEqual([
+    screen.getByRole('button', { name: /Marina/ }),
+  ]);
 });
 
 it('settles an entry with one tap, dated today', async () => {
@@ -79,7 +94,9 @@ it('settles an entry with one tap, dated today', async () => {
   await pressButton('Mark as paid: Room 12');
 
   await waitFor(() =>
-    expect(server.getBodies('POST /payments')).toEqual([{ id: expect.any(String), date: '2027-04-20', method: 'transfer', entry_ids: ['rent'] }]),
+    expect(server.getBodies('POST /payments')).toEqual([
+      { id: expect.any(String), date: '2027-04-20', method: 'transfer', entry_ids: ['rent'] },
+    ]),
   );
 });
 
@@ -120,7 +137,9 @@ it('sends only the fields that were edited', async () => {
 
   await pressButton('Save');
 
-  await waitFor(() => expect(server.getBodies('PATCH /finance-entries/rent')).toEqual([{ amount: '250.00' }]));
+  await waitFor(() =>
+    expect(server.getBodies('PATCH /finance-entries/rent')).toEqual([{ amount: '250.00' }]),
+  );
 });
 
 it('returns to the list without a deleted entry', async () => {
@@ -136,7 +155,9 @@ it('returns to the list without a deleted entry', async () => {
 it('has no amount field for an entry with a receipt', async () => {
   await renderApp({
     route: { name: 'EditEntry', params: { entryId: 'entry-1' } },
-    handlers: { 'GET /finance-entries/entry-1': buildReceivedEntry({ payment: buildEntryPayment({ is_locked: true }) }) },
+    handlers: {
+      'GET /finance-entries/entry-1': buildReceivedEntry({ payment: buildEntryPayment({ is_locked: true }) }),
+    },
   });
   await screen.findByText(/This payment has an invoice or a receipt/);
 
@@ -144,7 +165,10 @@ it('has no amount field for an entry with a receipt', async () => {
 });
 
 it('offers a retry when the month cannot be loaded', async () => {
-  await renderApp({ tab: 'Finances', handlers: { 'GET /finance-entries': createErrorResponse(500, 'unknown') } });
+  await renderApp({
+    tab: 'Finances',
+    handlers: { 'GET /finance-entries': createErrorResponse(500, 'unknown') },
+  });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

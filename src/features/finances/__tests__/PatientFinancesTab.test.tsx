@@ -9,7 +9,12 @@ import { renderApp } from '@test/renderApp';
 import { buildPixCode } from '../pixCode';
 
 const OWED_ENTRIES = [
-  buildFinanceEntry({ id: 'first', session: 'first', session_start: '2027-04-06T13:00:00Z', description: 'Crisis' }),
+  buildFinanceEntry({
+    id: 'first',
+    session: 'first',
+    session_start: '2027-04-06T13:00:00Z',
+    description: 'Crisis',
+  }),
   buildFinanceEntry({ id: 'second', session: 'second', session_start: '2027-04-13T13:00:00Z' }),
 ];
 
@@ -32,7 +37,8 @@ function renderPayment(account = buildAccount()) {
     route: { name: 'Payment', params: { paymentId: 'payment-1' } },
     handlers: {
       'GET /payments/payment-1/entries': [buildReceivedEntry()],
-      'GET /payments/payment-1/statement': () => new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } }),
+      'GET /payments/payment-1/statement': () =>
+        new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } }),
       'PATCH /payments/payment-1': {},
     },
   });
@@ -48,7 +54,9 @@ it('receives the owed entries as one payment', async () => {
 
   await pressButton(/^Receive R\$\s400,00/);
 
-  await waitFor(() => expect(server.getBodies('POST /payments')).toMatchObject([{ entry_ids: ['first', 'second'] }]));
+  await waitFor(() =>
+    expect(server.getBodies('POST /payments')).toMatchObject([{ entry_ids: ['first', 'second'] }]),
+  );
 });
 
 it('needs at least one entry for a payment', async () => {
@@ -69,7 +77,12 @@ it('shares the dates, the total and one Pix code while offline', async () => {
 
   await pressButton('Share message');
 
-  const pixCode = buildPixCode({ key: 'helena@example.com', name: 'Helena Prado', city: 'São Paulo', cents: 40000 });
+  const pixCode = buildPixCode({
+    key: 'helena@example.com',
+    name: 'Helena Prado',
+    city: 'São Paulo',
+    cents: 40000,
+  });
   const expectedParagraphs = [
     'Hello! Here is the statement for Marina:',
     'Session of Apr 6: R$\u00A0200,00\nSession of Apr 13: R$\u00A0200,00',
@@ -100,7 +113,8 @@ it('asks for a Pix key when the statement has none', async () => {
 it('charges only this patient’s sessions of a month in advance', async () => {
   const session = { id: 'own', patient: 'patient-1', start: '2027-05-04T13:00:00Z', price: '200.00' };
   const { server } = await renderTab({
-    'GET /finance-summary/sessions': ({ query }) => (query.month === '2027-05' ? [session, { ...session, id: 'other', patient: 'patient-2' }] : []),
+    'GET /finance-summary/sessions': ({ query }) =>
+      query.month === '2027-05' ? [session, { ...session, id: 'other', patient: 'patient-2' }] : [],
     'POST /session-charges': {},
   });
   await pressButton(/^Sessions of May/);
@@ -115,7 +129,9 @@ it('changes the date of a payment', async () => {
 
   await pickDateTime('Payment date', '2027-04-02');
 
-  await waitFor(() => expect(server.getBodies('PATCH /payments/payment-1')).toEqual([{ date: '2027-04-02' }]));
+  await waitFor(() =>
+    expect(server.getBodies('PATCH /payments/payment-1')).toEqual([{ date: '2027-04-02' }]),
+  );
 });
 
 it('shares the PDF of a payment', async () => {
@@ -124,7 +140,9 @@ it('shares the PDF of a payment', async () => {
   await pressButton('PDF for reimbursement');
 
   await waitFor(() =>
-    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Statement Marina 2027-04-05.pdf' })),
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Statement Marina 2027-04-05.pdf' }),
+    ),
   );
 });
 

@@ -9,7 +9,10 @@ import { renderApp } from '@test/renderApp';
 
 const CHARGE_ROUTE = 'GET /session-charges/session-1';
 
-async function renderSessionDetail(fields: Partial<Session> = {}, handlers: Record<string, RouteHandler> = {}) {
+async function renderSessionDetail(
+  fields: Partial<Session> = {},
+  handlers: Record<string, RouteHandler> = {},
+) {
   const app = await renderApp({
     route: { name: 'SessionDetail', params: { sessionId: 'session-1' } },
     sessions: [buildSession(fields)],
@@ -40,7 +43,10 @@ it('shows the use of the package that covers the session', async () => {
 
 it('settles the entry of a charged session', async () => {
   const entry = buildFinanceEntry({ session: 'session-1' });
-  const { server } = await renderSessionDetail({ status: 'done' }, { [CHARGE_ROUTE]: { entry, package: null } });
+  const { server } = await renderSessionDetail(
+    { status: 'done' },
+    { [CHARGE_ROUTE]: { entry, package: null } },
+  );
   await screen.findByText('Pending');
 
   await pressButton('Mark paid');
@@ -73,7 +79,9 @@ it.each(['Missed', 'Cancel'])('charges on request after "%s" on the same day', a
 
   await pressButton(/^Charge R\$\s200,00/);
 
-  await waitFor(() => expect(server.getBodies('POST /session-charges')).toEqual([{ session_ids: ['session-1'] }]));
+  await waitFor(() =>
+    expect(server.getBodies('POST /session-charges')).toEqual([{ session_ids: ['session-1'] }]),
+  );
 });
 
 it('removes an advance charge when a missed session is not to be charged', async () => {

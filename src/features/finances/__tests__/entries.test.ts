@@ -10,8 +10,16 @@ const CURRENT_DATE = '2027-04-20';
 it.each([
   ['a settled entry on its payment date', buildReceivedEntry(), '2027-04-05'],
   ['a pending entry on its due date', buildFinanceEntry(), '2027-04-30'],
-  ['a pending session on its local date', buildFinanceEntry({ session_start: '2027-04-14T01:00:00Z' }), '2027-04-13'],
-  ['a session of another month on its due date', buildFinanceEntry({ session_start: '2027-03-14T13:00:00Z' }), '2027-04-30'],
+  [
+    'a pending session on its local date',
+    buildFinanceEntry({ session_start: '2027-04-14T01:00:00Z' }),
+    '2027-04-13',
+  ],
+  [
+    'a session of another month on its due date',
+    buildFinanceEntry({ session_start: '2027-03-14T13:00:00Z' }),
+    '2027-04-30',
+  ],
 ])('lists %s', (_, entry, expectedDate) => {
   expect(groupEntriesByDay([entry], TIME_ZONE)[0]?.id).toBe(expectedDate);
 });
@@ -21,7 +29,11 @@ it('lists the newest day first', () => {
     buildReceivedEntry({ id: date, payment: buildEntryPayment({ id: date, date }) }),
   );
 
-  expect(groupEntriesByDay(entries, TIME_ZONE).map(({ id }) => id)).toEqual(['2027-04-19', '2027-04-07', '2027-04-02']);
+  expect(groupEntriesByDay(entries, TIME_ZONE).map(({ id }) => id)).toEqual([
+    '2027-04-19',
+    '2027-04-07',
+    '2027-04-02',
+  ]);
 });
 
 describe('selectCurrentEntries', () => {

@@ -64,7 +64,11 @@ it.each([
 
   await pressButton('Close package');
 
-  await waitFor(() => expect(server.getBodies('POST /packages/package-1/close')).toMatchObject([{ owed_amount: expectedAmount }]));
+  await waitFor(() =>
+    expect(server.getBodies('POST /packages/package-1/close')).toMatchObject([
+      { owed_amount: expectedAmount },
+    ]),
+  );
 });
 
 it('says how much was paid beyond the sessions used', async () => {

@@ -10,14 +10,21 @@ function renderReports(handlers: Record<string, RouteHandler> = {}, patient = bu
   return renderApp({
     route: { name: 'FinanceReports', params: { month: '2027-04' } },
     patients: [patient],
-    handlers: { 'GET /finance-reports': buildFinanceReport(), 'GET /finance-settings': buildFinanceSettings(), ...handlers },
+    handlers: {
+      'GET /finance-reports': buildFinanceReport(),
+      'GET /finance-settings': buildFinanceSettings(),
+      ...handlers,
+    },
   });
 }
 
 function renderSettings(putHandler: RouteHandler) {
   return renderApp({
     route: { name: 'FinanceSettings', params: undefined },
-    handlers: { 'GET /finance-settings': buildFinanceSettings({ pix_key_type: 'phone', pix_key: '' }), 'PUT /finance-settings': putHandler },
+    handlers: {
+      'GET /finance-settings': buildFinanceSettings({ pix_key_type: 'phone', pix_key: '' }),
+      'PUT /finance-settings': putHandler,
+    },
   });
 }
 
@@ -34,7 +41,9 @@ it('shares the month’s CSV', async () => {
   await pressButton('CSV');
 
   await waitFor(() =>
-    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'financial-report-2027-04.csv', mimeType: 'text/csv' })),
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'financial-report-2027-04.csv', mimeType: 'text/csv' }),
+    ),
   );
 });
 
@@ -50,7 +59,9 @@ it.each([
 });
 
 it('repeats the same delivery after a lost response', async () => {
-  const { server } = await renderReports({ 'POST /report-deliveries': () => Promise.reject(new TypeError('Network request failed')) });
+  const { server } = await renderReports({
+    'POST /report-deliveries': () => Promise.reject(new TypeError('Network request failed')),
+  });
   await sendReport();
   await screen.findByText(/Could not reach the server/);
   const [firstBody] = server.getBodies('POST /report-deliveries');
@@ -81,11 +92,15 @@ it('saves a phone key with its country code', async () => {
 
   await pressButton('Save');
 
-  await waitFor(() => expect(server.getBodies('PUT /finance-settings')).toMatchObject([{ pix_key: '+5511987654321' }]));
+  await waitFor(() =>
+    expect(server.getBodies('PUT /finance-settings')).toMatchObject([{ pix_key: '+5511987654321' }]),
+  );
 });
 
 it('shows a key that the server refused under its field', async () => {
-  await renderSettings(createErrorResponse(400, 'invalid_input', [{ field: 'pix_key', code: 'invalid_pix_key', params: {} }]));
+  await renderSettings(
+    createErrorResponse(400, 'invalid_input', [{ field: 'pix_key', code: 'invalid_pix_key', params: {} }]),
+  );
   await fillField('Pix key', '(11) 98765-4321');
 
   await pressButton('Save');

@@ -1,3 +1,4 @@
+import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import {
   type DescriptionContext,
@@ -9,7 +10,7 @@ import {
 import { buildSessionEntry, type PricedSession } from '../entries';
 import { describeService } from '../entryTexts';
 import { projectedSessionsQuery, sessionChargeQuery } from '../queries';
-import { FINANCE_RESOURCES, insertCachedEntries, removeCachedEntries } from './entryUpdates';
+import { insertCachedEntries, removeCachedEntries } from './entryUpdates';
 
 function describeSessions(
   sessions: PricedSession[],

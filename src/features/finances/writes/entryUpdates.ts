@@ -12,15 +12,6 @@ import {
   sessionChargeQuery,
 } from '../queries';
 
-export const FINANCE_RESOURCES = [
-  'finance-entries',
-  'finance-reports',
-  'finance-summary',
-  'packages',
-  'payments',
-  'session-charges',
-];
-
 type ListUpdater = (cachedEntries: Entry[], isListed: (entry: Entry) => boolean) => Entry[];
 
 /** Applies `updateList` to each query of entries. `isListed` is that query's filter. */

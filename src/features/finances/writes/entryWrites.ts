@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/client';
+import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import type { DescriptionContext, WriteDefinition, WriteDescription } from '@/sync/definitions';
 import { formatDate } from '@/utils/dateFormatting';
@@ -6,12 +7,7 @@ import { formatDate } from '@/utils/dateFormatting';
 import { applyPayment, buildEntry } from '../entries';
 import { describeEntry, formatAmount } from '../entryTexts';
 import type { Entry } from '../queries';
-import {
-  FINANCE_RESOURCES,
-  insertCachedEntries,
-  removeCachedEntries,
-  replaceCachedEntries,
-} from './entryUpdates';
+import { insertCachedEntries, removeCachedEntries, replaceCachedEntries } from './entryUpdates';
 
 type EntryEdit = { entry: Entry; changes: Schemas['PatchedFinanceEntryRequest'] };
 

@@ -1,12 +1,13 @@
 import type { Schemas } from '@/api/client';
+import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import { type OptimisticUpdate, updateQuery, type WriteDefinition } from '@/sync/definitions';
 import type { PlainDate } from '@/utils/plainDates';
-import { appendRow, updateRow } from '@/utils/rows';
+import { appendRow, removeRow, updateRow } from '@/utils/rows';
 
 import { formatAmount } from '../entryTexts';
 import { finishedPackagesQuery, openPackagesQuery, type Package, packageByIdQuery } from '../queries';
-import { FINANCE_RESOURCES, removeCachedEntries } from './entryUpdates';
+import { removeCachedEntries } from './entryUpdates';
 
 type PackageClosing = {
   sessionPackage: Package;
@@ -17,7 +18,7 @@ type PackageClosing = {
 /** Takes the package out of the open ones, with its pending installments. */
 function removeOpenPackage(packageId: string): OptimisticUpdate[] {
   return [
-    updateQuery(openPackagesQuery, (packages) => packages.filter(({ id }) => id !== packageId)),
+    updateQuery(openPackagesQuery, (packages) => removeRow(packages, packageId)),
     ...removeCachedEntries(
       (entry) =>
         entry.package === packageId && entry.status === 'pending' && entry.installment_number !== null,
@@ -75,8 +76,8 @@ export const deletePackageWrite: WriteDefinition<Package> = {
   getRowIds: () => [],
   getOptimisticUpdates: (sessionPackage) => [
     ...removeOpenPackage(sessionPackage.id),
-    updateQuery(finishedPackagesQuery, (packages) => packages.filter(({ id }) => id !== sessionPackage.id)),
-    updateQuery(packageByIdQuery, (packages) => packages.filter(({ id }) => id !== sessionPackage.id)),
+    updateQuery(finishedPackagesQuery, (packages) => removeRow(packages, sessionPackage.id)),
+    updateQuery(packageByIdQuery, (packages) => removeRow(packages, sessionPackage.id)),
   ],
   describeInput: ({ patient }, { getPatientName }) => ({
     title: i18next.t('finances:writes.deletePackage', { name: getPatientName(patient) }),

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api/client';
+import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import {
   type DescriptionContext,
@@ -8,12 +9,12 @@ import {
 } from '@/sync/definitions';
 import { formatDate } from '@/utils/dateFormatting';
 import { convertToDecimal, formatCents } from '@/utils/money';
-import { prependRow, updateRow } from '@/utils/rows';
+import { prependRow, removeRow, updateRow } from '@/utils/rows';
 
 import { applyPayment, sumCents } from '../entries';
 import { describeEntry } from '../entryTexts';
 import { type Entry, patientPaymentsQuery } from '../queries';
-import { FINANCE_RESOURCES, replaceCachedEntries } from './entryUpdates';
+import { replaceCachedEntries } from './entryUpdates';
 
 export type Settlement = { payment: Schemas['EntryPaymentRequest']; entries: Entry[] };
 
@@ -87,7 +88,7 @@ export const undoPaymentWrite: WriteDefinition<Settlement> = {
   getRowIds,
   getOptimisticUpdates: ({ payment, entries }) => [
     ...replaceCachedEntries(entries.map((entry) => applyPayment(entry, null))),
-    updateQuery(patientPaymentsQuery, (rows) => rows.filter(({ id }) => id !== payment.id)),
+    updateQuery(patientPaymentsQuery, (rows) => removeRow(rows, payment.id)),
   ],
   describeInput: (settlement, context) => ({
     title: i18next.t('finances:writes.undoPayment'),
