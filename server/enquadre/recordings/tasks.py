@@ -56,12 +56,12 @@ def _claim_due_recording(recording_id: UUID, *, current_time: datetime) -> Recor
     recording = _lock_recordings(due_recording).first()
     if recording is None:
         return None
-    if recording.attempt_count >= outcomes.MAX_ATTEMPT_COUNT:
-        # The worker of the last attempt was killed.
-        with activate_account_scope(recording.account):
+    with activate_account_scope(recording.account):
+        if recording.attempt_count >= outcomes.MAX_ATTEMPT_COUNT:
+            # The worker of the last attempt was killed.
             outcomes.record_failed_attempt(recording)
-        return None
-    claim_recording(recording)
+            return None
+        claim_recording(recording)
     return recording
 
 
