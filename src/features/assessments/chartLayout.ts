@@ -72,7 +72,7 @@ export function computeChartLayout({
       x: computeX(Date.parse(result.taken_at)),
       y: computeStripTop(result.score) + heightPerPoint / 2,
     }))
-    .sort((first, second) => first.x - second.x);
+    .sort((first, second) => Date.parse(first.result.taken_at) - Date.parse(second.result.taken_at));
   const highlightedPoints = points.filter(({ result }) => result.id === highlightedId);
   const keyPoints = [...highlightedPoints, ...points.slice(-1), ...points.slice(0, 1)];
   const isDense = points.length > MAX_SPARSE_POINT_COUNT;

@@ -14,6 +14,8 @@ import type { AssessmentScore, Scale } from '../../queries';
 
 // Larger labels would leave no room for the line. The list under the chart scales fully.
 const MAX_FONT_SCALE = 1.4;
+// A screen reader hears the first result and this many of the latest.
+const DESCRIBED_LATEST_POINT_COUNT = 4;
 const MAX_BAND_OPACITY = 0.24;
 const BAND_GAP = 2;
 const LABEL_OFFSET = 9;
@@ -35,7 +37,8 @@ export function ScoreChart({ scale, results, highlightedId }: ScoreChartProps): 
   const description = t('chart.description', {
     scale: scale.short_name,
     count: results.length,
-    points: layout.pointsWithScore
+    points: layout.points
+      .filter((_, index) => index === 0 || index >= results.length - DESCRIBED_LATEST_POINT_COUNT)
       .map((point) =>
         t('chart.point', { score: point.result.score, date: formatDate(getDate(point), 'long') }),
       )
