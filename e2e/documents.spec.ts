@@ -120,6 +120,18 @@ test('a refusal shows in the list without a refresh', async ({ page, account }) 
   await expect(getButton(page, /Marina.*Declined/)).toBeVisible();
 });
 
+test('the Enter key in the name field does not sign', async ({ page, account }) => {
+  await page.goto(await sendContract(account, (await account.createPatient()).id));
+  await page.getByRole('radio', { name: 'I do not authorise' }).check();
+  await getField(page, 'Your full name').fill('Marina Albuquerque');
+
+  await page.keyboard.press('Enter');
+
+  await page.getByText('I do not want to sign').click();
+  await getButton(page, 'Decline document').click();
+  await expect(page.getByRole('heading', { name: 'Document declined' })).toBeVisible();
+});
+
 test('a link that was used to sign does not open again', async ({ page, account }) => {
   const url = await sendContract(account, (await account.createPatient()).id);
   await signContract(await openPatientPage(page, url));
@@ -137,7 +149,7 @@ test('an expired link can be sent again', async ({ page, account }) => {
   await expect(page.getByRole('heading', { name: 'This link has expired' })).toBeVisible();
 
   await openDocumentsScreen(page, account);
-  await getButton(page, /Marina.*Expired/).click();
+  await getButton(page, /Marina.*Link expired/).click();
   await sendOnWhatsApp(page, 'Send a new link');
   await signContract(await openWhatsAppLink(page, patient.phone));
 

@@ -5357,6 +5357,18 @@ components:
           maxLength: 30000
         has_recording_clause:
           type: boolean
+        status:
+          enum:
+          - draft
+          - sent
+          - signed
+          - declined
+          - revoked
+          - expired
+          - not_delivered
+          type: string
+          x-spec-enum-id: de98fd4c4aecb179
+          readOnly: true
         content:
           allOf:
           - $ref: '#/components/schemas/DocumentContent'
@@ -5376,6 +5388,9 @@ components:
           - $ref: '#/components/schemas/LinkEmail'
           readOnly: true
           nullable: true
+        is_mail_available:
+          type: boolean
+          readOnly: true
         has_final_pdf:
           type: boolean
           readOnly: true
@@ -5433,6 +5448,7 @@ components:
       - has_pades_signature
       - has_recording_clause
       - id
+      - is_mail_available
       - is_recording_authorized
       - link
       - patient
@@ -5441,6 +5457,7 @@ components:
       - signer_ip
       - signer_name
       - state
+      - status
       - template
       - unfilled_blank
     DocumentContent:

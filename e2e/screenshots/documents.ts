@@ -29,7 +29,7 @@ test('documents in each state', async ({ page, t, captureScreen, openSeededApp }
     ['declaration', 'signed', 1],
     ['contract', 'expired', 0],
     ['contract', 'declined', 0],
-    ['contract', 'signed', 4],
+    ['contract', 'signed', 3],
   ] as const) {
     const rowName = `${t(`documents:templates.${template}.name`)}.*${t(`documents:statuses.${status}`)}`;
     await getButton(page, new RegExp(rowName)).click();

@@ -7,6 +7,7 @@ export function buildDocument(fields: Partial<Schemas['Document']> = {}): Schema
     patient: 'patient-1',
     template: 'contract',
     state: 'draft',
+    status: 'draft',
     body: 'Sessions are weekly.',
     has_recording_clause: false,
     content: {
@@ -21,6 +22,7 @@ export function buildDocument(fields: Partial<Schemas['Document']> = {}): Schema
     unfilled_blank: null,
     link: null,
     email: null,
+    is_mail_available: true,
     sent_at: null,
     content_sha256: '',
     signed_at: null,

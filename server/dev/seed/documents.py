@@ -47,8 +47,8 @@ def seed_documents() -> None:
     create_draft(
         "Luíza Carvalho",
         Template.CERTIFICATE,
-        condition="ansiedade intensa, com prejuízo do sono e da concentração, que recomenda 5 dias de repouso",
-        purpose="justificar afastamento do trabalho",
+        condition="ansiedade intensa, com prejuízo do sono, que recomenda 5 dias de afastamento",
+        purpose="justificar ausência no trabalho",
         validity_days=15,
     )
 

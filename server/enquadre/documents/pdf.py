@@ -9,7 +9,7 @@ from enquadre.certificates.services import get_certificate_state, load_signing_i
 from enquadre.core.encrypted_files import read_encrypted_file, store_encrypted_file
 from enquadre.core.pdf import render_pdf
 from enquadre.documents.content import format_signature_statement, get_content
-from enquadre.documents.models import Document
+from enquadre.documents.models import Document, Template
 
 TEMPLATE_PATH = "documents/typst/document.typ"
 
@@ -35,6 +35,8 @@ def _render_document(document: Document, *, watermark: str) -> bytes:
     pades_notice = _("ICP-Brasil digital signature (PAdES). Verify this file at validar.iti.gov.br")
     data = {
         **content,
+        # A short document is set in larger type, as a letter.
+        "is_letter": document.template != Template.CONTRACT,
         "watermark": watermark,
         "pades_notice": pades_notice if document.has_pades_signature else "",
         "signature_page": _build_signature_page(document),

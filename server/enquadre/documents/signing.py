@@ -1,4 +1,4 @@
-"""A document's way from draft to signed or declined. The caller holds the transaction."""
+"""The state transitions of a document. The caller holds the transaction."""
 
 from django.utils import timezone
 from django.utils.translation import gettext as _

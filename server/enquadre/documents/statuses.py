@@ -1,15 +1,19 @@
+from datetime import datetime
 from typing import Any
 
 from django.db import models
-from django.db.models import Case, F, Q, QuerySet, Value, When
 from django.utils import timezone
 
-from enquadre.documents.models import Document, DocumentState
+from enquadre.documents.models import DocumentState
 from enquadre.messaging.models import UNDELIVERED_STATES
+
+SUMMARY_FIELDS = ["id", "patient", "template", "created_at"]
+# What `build_summary` reads. No text is among them, so a list decrypts nothing.
+SUMMARY_COLUMNS = [*SUMMARY_FIELDS, "state", "link__revoked_at", "link__expires_at", "link__message__state"]
 
 
 class DocumentStatus(models.TextChoices):
-    """What a list shows: the state or, for a sent document, what keeps its link from being answered."""
+    """What the app shows: the state or, for a sent document, what keeps its link from being answered."""
 
     DRAFT = "draft"
     SENT = "sent"
@@ -20,13 +24,27 @@ class DocumentStatus(models.TextChoices):
     NOT_DELIVERED = "not_delivered"
 
 
-def select_summaries(documents: QuerySet[Document]) -> QuerySet[Document, Any]:
-    """Select the fields of DocumentSummarySerializer. No text is decrypted."""
-    status = Case(
-        When(~Q(state=DocumentState.SENT), then=F("state")),
-        When(link__revoked_at__isnull=False, then=Value(DocumentStatus.REVOKED)),
-        When(link__expires_at__lte=timezone.now(), then=Value(DocumentStatus.EXPIRED)),
-        When(link__message__state__in=UNDELIVERED_STATES, then=Value(DocumentStatus.NOT_DELIVERED)),
-        default=F("state"),
+def compute_status(
+    state: str,
+    *,
+    link_revoked_at: datetime | None,
+    link_expires_at: datetime | None,
+    message_state: str | None,
+) -> DocumentStatus:
+    if state != DocumentState.SENT:
+        return DocumentStatus(state)
+    if link_revoked_at:
+        return DocumentStatus.REVOKED
+    if link_expires_at and link_expires_at <= timezone.now():
+        return DocumentStatus.EXPIRED
+    return DocumentStatus.NOT_DELIVERED if message_state in UNDELIVERED_STATES else DocumentStatus.SENT
+
+
+def build_summary(row: dict[str, Any]) -> dict[str, Any]:
+    status = compute_status(
+        row["state"],
+        link_revoked_at=row["link__revoked_at"],
+        link_expires_at=row["link__expires_at"],
+        message_state=row["link__message__state"],
     )
-    return documents.values("id", "patient", "template", "created_at", status=status)
+    return {name: row[name] for name in SUMMARY_FIELDS} | {"status": status}

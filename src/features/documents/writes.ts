@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/client';
 import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
+import { removeRow } from '@/utils/rows';
 
 import { documentQuery, documentsQuery, documentTemplatesQuery, type PatientDocument } from './queries';
 
@@ -41,7 +42,7 @@ export const deleteDraftWrite: WriteDefinition<DraftReference> = {
   send: (api, { documentId }) => api.DELETE('/documents/{id}', { params: { path: { id: documentId } } }),
   getRowIds: ({ documentId }) => [documentId],
   getOptimisticUpdates: ({ documentId }) => [
-    updateQuery(documentsQuery, (documents) => documents.filter(({ id }) => id !== documentId)),
+    updateQuery(documentsQuery, (documents) => removeRow(documents, documentId)),
   ],
   describeInput: ({ patientId }, { getPatientName }) => ({
     title: i18next.t('documents:writes.deleteDraft', { name: getPatientName(patientId) }),

@@ -3,10 +3,11 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from enquadre.core.mail import is_mail_available
 from enquadre.core.serializers import AccountOwnedSerializer
 from enquadre.documents.content import DocumentContent, get_content
 from enquadre.documents.models import MAX_BODY_LENGTH, Document, DocumentState, LinkEmail, Template
-from enquadre.documents.statuses import DocumentStatus
+from enquadre.documents.statuses import SUMMARY_FIELDS, DocumentStatus, compute_status
 from enquadre.documents.wording import find_blank
 from enquadre.patient_links.serializers import PatientLinkSerializer
 
@@ -49,10 +50,12 @@ class DocumentTextSerializer(serializers.ModelSerializer[Document]):
 
 
 class DocumentSerializer(AccountOwnedSerializer[Document], DocumentTextSerializer):
+    status = serializers.SerializerMethodField()
     content = serializers.SerializerMethodField()
     unfilled_blank = serializers.SerializerMethodField(help_text="A part of `body` that prevents sending.")
     link = PatientLinkSerializer(read_only=True, allow_null=True)
     email = LinkEmailSerializer(source="link.email", read_only=True, allow_null=True)
+    is_mail_available = serializers.SerializerMethodField()
     has_final_pdf = serializers.SerializerMethodField()
 
     class Meta:
@@ -75,13 +78,26 @@ class DocumentSerializer(AccountOwnedSerializer[Document], DocumentTextSerialize
             "template",
             "body",
             "has_recording_clause",
+            "status",
             "content",
             "unfilled_blank",
             "link",
             "email",
+            "is_mail_available",
             "has_final_pdf",
             *read_only_fields,
         ]
+
+    @extend_schema_field(serializers.ChoiceField(DocumentStatus.choices))
+    def get_status(self, document: Document) -> str:
+        if document.link is None:
+            return document.state
+        return compute_status(
+            document.state,
+            link_revoked_at=document.link.revoked_at,
+            link_expires_at=document.link.expires_at,
+            message_state=document.link.message.state if document.link.message else None,
+        )
 
     @extend_schema_field(DocumentContentSerializer)
     def get_content(self, document: Document) -> DocumentContent:
@@ -89,6 +105,9 @@ class DocumentSerializer(AccountOwnedSerializer[Document], DocumentTextSerialize
 
     def get_unfilled_blank(self, document: Document) -> str | None:
         return find_blank(document.body)
+
+    def get_is_mail_available(self, _: Document) -> bool:
+        return is_mail_available()
 
     def get_has_final_pdf(self, document: Document) -> bool:
         return document.pdf_file_id is not None
@@ -99,7 +118,7 @@ class DocumentSummarySerializer(serializers.ModelSerializer[Document]):
 
     class Meta:
         model = Document
-        fields = ["id", "patient", "template", "created_at", "status"]
+        fields = [*SUMMARY_FIELDS, "status"]
 
 
 class DocumentFilterSerializer(serializers.Serializer[Any]):

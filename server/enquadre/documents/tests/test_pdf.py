@@ -76,7 +76,7 @@ def test_pdf_is_stored_encrypted(answer_document, media_root):
 
 def test_signer_can_download_stored_pdf_repeatedly(client, answer_document, download_pdf):
     document = DocumentFactory()
-    download_url = f"{answer_document(document).context['copy_url']}?download"
+    download_url = f"{answer_document(document).url}?download"
 
     client.get(download_url)
 
@@ -84,7 +84,7 @@ def test_signer_can_download_stored_pdf_repeatedly(client, answer_document, down
 
 
 def test_copy_link_expires(client, answer_document, time_machine):
-    copy_url = answer_document(DocumentFactory()).context["copy_url"]
+    copy_url = answer_document(DocumentFactory()).url
 
     time_machine.shift(timedelta(days=7))
 

@@ -7,6 +7,8 @@ from unittest.mock import patch
 import pytest
 
 from enquadre.documents.models import Document, LinkEmail, PracticeAddress
+from enquadre.patient_links.models import PatientLink
+from test.concurrency import run_concurrently
 from test.factories.documents import DocumentFactory
 
 EMAIL = "marina@example.com"
@@ -99,6 +101,24 @@ def test_revoked_link_stops_working(api_client, client, send_link):
     api_client.post(f"/documents/{document.id}/revoke-link")
 
     assert client.get(url).status_code == 410
+
+
+def test_revoked_link_shows_in_status(api_client, send_link):
+    document = DocumentFactory()
+    send_link(document)
+
+    api_client.post(f"/documents/{document.id}/revoke-link")
+
+    assert api_client.get(f"/documents/{document.id}").json()["status"] == "revoked"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_requests_leave_one_open_link(api_client):
+    path = f"/documents/{DocumentFactory().id}/send"
+
+    run_concurrently(lambda: api_client.post(path, {"request_id": uuid.uuid4(), "sends_on_whatsapp": False}))
+
+    assert sorted(link.state for link in PatientLink.objects.all()) == ["open", "revoked"]
 
 
 @pytest.mark.parametrize("is_declined", [True, False])

@@ -138,4 +138,4 @@ def test_signing_succeeds_after_whatsapp_loses_its_credentials(client, send_link
     url = send_link(DocumentFactory())["url"]
     message_channel.has_credentials = False
 
-    assert "Baixar PDF" in client.post(url, {"signer_name": "Marina Albuquerque"}).text
+    assert "Baixar PDF" in client.post(url, {"signer_name": "Marina Albuquerque"}, follow=True).text

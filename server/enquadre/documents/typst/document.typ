@@ -1,7 +1,7 @@
 #import "/core/typst/layout.typ": *
 #show: apply-layout
 
-#set page(background: rotate(-35deg, text(size: 110pt, weight: 700, fill: panel-color, upper(data.watermark))))
+#set page(background: rotate(-35deg, text(size: 110pt, weight: 700, fill: luma(88%), upper(data.watermark))))
 
 #let render-split-title(title) = {
   let (first-word, ..other-words) = title.split(" ")
@@ -25,8 +25,11 @@
   if data.pades_notice != "" { render-note(data.pades_notice) }
 }
 
+#if data.is_letter { v(24mm) }
 #render-split-title(data.title)
-#v(0.6em)
+#v(if data.is_letter { 2em } else { 0.6em })
+#set text(size: 12pt) if data.is_letter
+#set par(leading: 0.9em, spacing: 1.4em) if data.is_letter
 #render-paragraphs(data.paragraphs)
 #if data.recording_clause != () {
   block(above: 1.6em, breakable: false, render-panel(render-paragraphs(data.recording_clause)))

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from typing import Any
 
 from django.db import transaction
 from django.http import HttpResponse
@@ -25,7 +26,7 @@ from enquadre.documents.serializers.documents import (
     DocumentUrlSerializer,
 )
 from enquadre.documents.signing import send_copy, send_document
-from enquadre.documents.statuses import select_summaries
+from enquadre.documents.statuses import SUMMARY_COLUMNS, build_summary
 from enquadre.patient_links.models import PatientLink
 
 
@@ -42,7 +43,7 @@ class DocumentViewSet(
 ):
     """Only a draft can be changed or deleted."""
 
-    queryset = Document.objects.all()
+    queryset = Document.objects.select_related("link__message", "link__email")
 
     def get_serializer_class(self) -> type[BaseSerializer[Document]]:
         return DocumentTextSerializer if self.action == "partial_update" else DocumentSerializer
@@ -50,7 +51,8 @@ class DocumentViewSet(
     @extend_schema(parameters=[DocumentFilterSerializer], responses=DocumentSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
         documents = self.get_queryset().filter(**parse_input(DocumentFilterSerializer, request.query_params))
-        return self.get_paginated_response(self.paginate_queryset(select_summaries(documents)))
+        rows: Any = self.paginate_queryset(documents.values(*SUMMARY_COLUMNS))
+        return self.get_paginated_response([build_summary(row) for row in rows])
 
     def perform_update(self, serializer: BaseSerializer[Document]) -> None:
         document = self.get_object()

@@ -1,9 +1,10 @@
 """The pages that a patient or guardian opens."""
 
 from typing import Any
+from urllib.parse import urlsplit
 
 from django import forms
-from django.http import HttpResponse, QueryDict
+from django.http import HttpResponse, HttpResponseRedirect, QueryDict
 from django.shortcuts import get_object_or_404, render
 from django.utils.text import slugify
 
@@ -20,14 +21,16 @@ from enquadre.patient_links.views import OpenLinkView, PatientLinkView
 class SignaturePageView(PatientLinkView):
     purpose = LinkPurpose.DOCUMENT
     form_template_name = "documents/signature.html"
-    submitted_template_name = "documents/answered.html"
+    # A signature redirects to the copy instead, so that reloading the page keeps the download.
+    submitted_template_name = "documents/declined.html"
 
     document: Document
     copy_url = ""
 
     def respond_to_open_link(self, link: PatientLink) -> HttpResponse:
         self.document = get_object_or_404(Document, link=link)
-        return super().respond_to_open_link(link)
+        response = super().respond_to_open_link(link)
+        return HttpResponseRedirect(urlsplit(self.copy_url).path) if self.copy_url else response
 
     def build_form(self, link: PatientLink, data: QueryDict | None) -> SignatureForm:
         return SignatureForm(data, document=self.document)
@@ -45,7 +48,10 @@ class SignaturePageView(PatientLinkView):
             )
 
     def get_context(self, link: PatientLink, form: forms.Form) -> dict[str, Any]:
-        return super().get_context(link, form) | {"document": self.document, "copy_url": self.copy_url}
+        return super().get_context(link, form) | {
+            "document": self.document,
+            "content": self.document.frozen_content,
+        }
 
 
 class CopyPageView(OpenLinkView):
@@ -56,9 +62,7 @@ class CopyPageView(OpenLinkView):
     def respond_to_open_link(self, link: PatientLink) -> HttpResponse:
         document = get_object_or_404(Document, link=link)
         if "download" not in self.request.GET:
-            return render(
-                self.request, "documents/answered.html", {"document": document, "copy_url": self.request.path}
-            )
+            return render(self.request, "documents/copy.html", {"content": document.frozen_content})
         disposition = f'attachment; filename="{slugify(document.frozen_content["title"])}.pdf"'
         return HttpResponse(
             read_pdf(document), content_type=PDF_MEDIA_TYPE, headers={"Content-Disposition": disposition}

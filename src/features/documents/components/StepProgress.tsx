@@ -7,7 +7,7 @@ import { Typography } from '@/components/ui/Typography';
 
 const STEPS = ['details', 'text', 'preview'] as const;
 
-/** Where a draft is on its way to being sent. */
+/** The current step of preparing a draft. */
 export function StepProgress({ step }: { step: (typeof STEPS)[number] }): ReactNode {
   const { t } = useTranslation('documents');
   const number = STEPS.indexOf(step) + 1;

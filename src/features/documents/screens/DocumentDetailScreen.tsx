@@ -54,7 +54,7 @@ function DocumentDetail({ document, patient, onRefresh }: DocumentDetailProps): 
           <ListRow
             title={patient.name}
             leading={<Avatar name={patient.name} />}
-            subtitle={<DocumentStatusChip documentId={document.id} status={document.state} />}
+            subtitle={<DocumentStatusChip documentId={document.id} status={document.status} />}
             onPress={openRecord}
           />
         </RowGroup>

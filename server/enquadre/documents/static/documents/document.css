@@ -44,6 +44,7 @@ summary {
   padding: 11px 0;
   font-weight: 600;
   text-align: center;
+  list-style: none;
   cursor: pointer;
 }
 

@@ -1,33 +1,36 @@
 {% extends "core/page.html" %}
 {% load i18n static %}
-{% block head %}<link rel="stylesheet" href="{% static 'documents/document.css' %}">{% endblock %}
+{% block head %}
+  <link rel="stylesheet" href="{% static 'documents/document.css' %}">
+  <script src="{% static 'documents/signature.js' %}" defer></script>
+{% endblock %}
 {% block content %}
-  {% with content=document.frozen_content %}
-    <h1>{% translate "Read <em>and sign</em>" %}</h1>
-    <p class="secondary">
-      {% blocktranslate trimmed with author=content.author_name signer=patient.contact_name %}
-        {{ author }} has sent this document for {{ signer }} to sign.
-      {% endblocktranslate %}
-    </p>
-    <article class="card document">
-      <h2>{{ content.title }}</h2>
-      {% include "documents/paragraphs.html" with paragraphs=content.paragraphs %}
-      {% if content.recording_clause %}
-        <section class="clause">
-          {% include "documents/paragraphs.html" with paragraphs=content.recording_clause %}
-        </section>
-      {% endif %}
-      <p>{{ content.dateline }}</p>
-      <footer>
-        <strong>{{ content.author_name }}</strong>
-        <span>{{ content.author_registration }}</span>
-        <small class="secondary">{{ content.signature_statement }}</small>
-      </footer>
-    </article>
-  {% endwith %}
+  <h1>{% translate "Read <em>and sign</em>" %}</h1>
+  <p class="secondary">
+    {% blocktranslate trimmed with author=content.author_name signer=patient.contact_name %}
+      {{ author }} has sent this document for {{ signer }} to sign.
+    {% endblocktranslate %}
+  </p>
+  <article class="card document">
+    <h2>{{ content.title }}</h2>
+    {% include "documents/paragraphs.html" with paragraphs=content.paragraphs %}
+    {% if content.recording_clause %}
+      <section class="clause">
+        {% include "documents/paragraphs.html" with paragraphs=content.recording_clause %}
+      </section>
+    {% endif %}
+    <p>{{ content.dateline }}</p>
+    <footer>
+      <strong>{{ content.author_name }}</strong>
+      <span>{{ content.author_registration }}</span>
+      <small class="secondary">{{ content.signature_statement }}</small>
+    </footer>
+  </article>
 
   {# The fragment brings a refused form into view, below the long text. #}
   <form id="signature" class="card" method="post" action="#signature" novalidate>
+    {# A disabled default button keeps the keyboard's Enter key from signing. #}
+    <button disabled hidden></button>
     <h2>{% translate "Your signature" %}</h2>
     {% if document.has_recording_clause %}
       <fieldset class="field">

@@ -26,6 +26,7 @@ export function DocumentFooter({ document, patient, actions }: DocumentFooterPro
   const isPendingSync = useIsPendingSync(document.id);
   const { name, labelKey, icon } = MAIN_ACTIONS[document.state];
   const blank = document.unfilled_blank;
+  const sendsEmail = document.is_mail_available && patient.email !== '';
   return (
     <ScreenFooter>
       {blank !== null && (
@@ -37,7 +38,7 @@ export function DocumentFooter({ document, patient, actions }: DocumentFooterPro
       )}
       {blank === null && document.state === 'draft' && (
         <Typography variant="secondary" isCentered>
-          {t(patient.email ? 'preview.noticeWithEmail' : 'preview.notice', { address: patient.email })}
+          {t(sendsEmail ? 'preview.noticeWithEmail' : 'preview.notice', { address: patient.email })}
         </Typography>
       )}
       <ActionButton

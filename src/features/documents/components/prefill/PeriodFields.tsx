@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/forms/FieldRow';
 import { FormDateTime } from '@/components/forms/FormDateTime';
 import { Banner } from '@/components/ui/Banner';
 import { Pill } from '@/components/ui/Pill';
@@ -47,10 +46,8 @@ export function PeriodFields({ form, prefillForm }: PeriodFieldsProps): ReactNod
           ))}
         </Row>
       )}
-      <FieldRow minWidths={[150, 150]}>
-        <FormDateTime control={control} name="start_date" mode="date" label={t('inputs.start_date')} />
-        <FormDateTime control={control} name="end_date" mode="date" label={t('inputs.end_date')} />
-      </FieldRow>
+      <FormDateTime control={control} name="start_date" mode="date" label={t('inputs.start_date')} />
+      <FormDateTime control={control} name="end_date" mode="date" label={t('inputs.end_date')} />
       <Typography variant="secondary">{t('period.hint')}</Typography>
     </>
   );
