@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/client';
 
 export type RecordRoutes = {
-  NewNote: { patientId: string; sessionId?: string; isClosing?: boolean; refusedItemId?: string };
+  WriteNote: { patientId: string; sessionId?: string; isClosing?: boolean; refusedItemId?: string };
   NoteDetail: { noteId: string };
   EditNote: { noteId: string };
   NoteRevisions: { noteId: string };

@@ -13,7 +13,7 @@ export function getNewNoteDraftName({
   sessionId,
   isClosing,
   refusedItemId,
-}: RecordRoutes['NewNote']): string {
+}: RecordRoutes['WriteNote']): string {
   return `new-note/${patientId}/${refusedItemId ?? sessionId ?? (isClosing ? 'closing' : 'standalone')}`;
 }
 

@@ -6,7 +6,7 @@ import { EditNoteScreen } from './screens/EditNoteScreen';
 import { ExportRecordScreen } from './screens/ExportRecordScreen';
 import { FormulationConflictScreen } from './screens/FormulationConflictScreen';
 import { FormulationRevisionsScreen } from './screens/FormulationRevisionsScreen';
-import { NewNoteScreen } from './screens/NewNoteScreen';
+import { WriteNoteScreen } from './screens/WriteNoteScreen';
 import { NoteConflictScreen } from './screens/NoteConflictScreen';
 import { NoteDetailScreen } from './screens/NoteDetailScreen';
 import { NoteRevisionsScreen } from './screens/NoteRevisionsScreen';
@@ -19,10 +19,10 @@ export const recordsFeature: Feature<RecordRoutes> = {
     ExportRecord: { component: ExportRecordScreen },
     FormulationConflict: { component: FormulationConflictScreen, isForm: true },
     FormulationRevisions: { component: FormulationRevisionsScreen },
-    NewNote: { component: NewNoteScreen, isForm: true },
     NoteConflict: { component: NoteConflictScreen, isForm: true },
     NoteDetail: { component: NoteDetailScreen },
     NoteRevisions: { component: NoteRevisionsScreen },
+    WriteNote: { component: WriteNoteScreen, isForm: true },
   },
   writes: [createNoteWrite, editFormulationWrite, editNoteWrite],
 };

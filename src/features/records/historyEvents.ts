@@ -52,7 +52,7 @@ export function describeHistoryEvent(event: HistoryEvent, patientId: string): Ev
       return {
         icon: 'document-text-outline',
         tone: DOCUMENT_TONES[event.event_kind],
-        detail: i18next.t(`records:history.templates.${event.detail}`),
+        detail: i18next.t(`documents:templates.${event.detail}.name`),
         route: { name: 'DocumentDetail', params: { documentId: event.id } },
       };
     case 'payment':

@@ -18,7 +18,7 @@ export function useClosingNoteOffer(): (patient: Patient) => Promise<void> {
       cancelLabel: t('closing.decline'),
     });
     if (isAccepted) {
-      navigation.navigate('NewNote', { patientId: patient.id, isClosing: true });
+      navigation.navigate('WriteNote', { patientId: patient.id, isClosing: true });
     }
   };
 }

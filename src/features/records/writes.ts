@@ -71,7 +71,7 @@ export const createNoteWrite: WriteDefinition<Schemas['ProgressNoteRequest']> = 
     details: describeNoteText(request),
   }),
   getEditRoute: ({ patient }, refusedItemId) => ({
-    name: 'NewNote',
+    name: 'WriteNote',
     params: { patientId: patient, refusedItemId },
   }),
 };

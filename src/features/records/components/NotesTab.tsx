@@ -12,14 +12,14 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import type { Patient } from '@/features/patients/queries';
 import { usePaginatedQuery, usePendingUpdates } from '@/sync/useServerQuery';
 
-import { NoteCard } from './NoteCard';
+import { NotePreview } from './NotePreview';
 import { getNewNoteDraftName, useHasDraft } from '../drafts';
 import { type Note, patientNotesQuery } from '../queries';
 import { useNoteSearch } from '../useNoteSearch';
 
 const NO_NOTES: Note[] = [];
 
-function NewNoteButton(params: { patientId: string; isClosing: boolean }): ReactNode {
+function WriteNoteButton(params: { patientId: string; isClosing: boolean }): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const hasDraft = useHasDraft(getNewNoteDraftName(params));
@@ -28,7 +28,7 @@ function NewNoteButton(params: { patientId: string; isClosing: boolean }): React
     <ActionButton
       icon={hasDraft ? 'create-outline' : 'add'}
       label={hasDraft ? t('drafts.continue') : newNoteLabel}
-      onPress={() => navigation.navigate('NewNote', params)}
+      onPress={() => navigation.navigate('WriteNote', params)}
     />
   );
 }
@@ -49,7 +49,7 @@ export function NotesTab({ patient }: { patient: Patient }): ReactNode {
       <QueryList
         query={isSearching ? searchQuery : { ...notesQuery, data: notes }}
         layout="cards"
-        renderRow={(note) => <NoteCard note={note} searchWords={searchWords} />}
+        renderRow={(note) => <NotePreview note={note} searchWords={searchWords} />}
         header={
           <>
             <SyncBanner />
@@ -78,7 +78,7 @@ export function NotesTab({ patient }: { patient: Patient }): ReactNode {
         }
       />
       <ScreenFooter>
-        <NewNoteButton patientId={patient.id} isClosing={patient.archived && !notes?.[0]?.is_closing} />
+        <WriteNoteButton patientId={patient.id} isClosing={patient.archived && !notes?.[0]?.is_closing} />
       </ScreenFooter>
     </>
   );

@@ -31,7 +31,7 @@ export function SessionNoteButton({ session }: { session: Session }): ReactNode 
       variant={session.status === 'done' ? 'primary' : 'secondary'}
       icon="create-outline"
       label={t(hasDraft ? 'drafts.continue' : 'notes.write')}
-      onPress={() => navigation.navigate('NewNote', newNoteParams)}
+      onPress={() => navigation.navigate('WriteNote', newNoteParams)}
     />
   );
 }

@@ -44,7 +44,7 @@ function DateColumn({ date }: { date: PlainDate }): ReactNode {
 }
 
 /** Previews the note's first field, then the next one or the one that matches `searchWords`. */
-export function NoteCard({ note, searchWords }: { note: Note; searchWords: string[] }): ReactNode {
+export function NotePreview({ note, searchWords }: { note: Note; searchWords: string[] }): ReactNode {
   const navigation = useNavigation();
   const [title = '', ...otherTexts] = getFilledFieldNames(note).map((name) => note[name]);
   const preview = otherTexts.find((text) => matchesAnyWord(text, searchWords)) ?? otherTexts[0];

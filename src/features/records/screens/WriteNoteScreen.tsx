@@ -24,13 +24,13 @@ import { useSessionCompletion } from '../useSessionCompletion';
 import { createNoteWrite } from '../writes';
 
 type NoteValues = Schemas['NoteTextRequest'];
-type NewNoteFormProps = {
-  params: RecordRoutes['NewNote'];
+type WriteNoteFormProps = {
+  params: RecordRoutes['WriteNote'];
   draft: StoredDraft<NoteValues>;
   session?: Session;
 };
 
-function NewNoteForm({ params, draft, session }: NewNoteFormProps): ReactNode {
+function WriteNoteForm({ params, draft, session }: WriteNoteFormProps): ReactNode {
   const { t } = useTranslation('records');
   const outbox = useOutbox();
   const completeSession = useSessionCompletion();
@@ -74,12 +74,12 @@ function NewNoteForm({ params, draft, session }: NewNoteFormProps): ReactNode {
   );
 }
 
-function SessionNoteForm({ sessionId, ...formProps }: NewNoteFormProps & { sessionId: string }): ReactNode {
+function SessionNoteForm({ sessionId, ...formProps }: WriteNoteFormProps & { sessionId: string }): ReactNode {
   const query = useSession(sessionId);
-  return query.data ? <NewNoteForm {...formProps} session={query.data} /> : <FallbackScreen query={query} />;
+  return query.data ? <WriteNoteForm {...formProps} session={query.data} /> : <FallbackScreen query={query} />;
 }
 
-export function NewNoteScreen({ route: { params } }: ScreenProps<'NewNote'>): ReactNode {
+export function WriteNoteScreen({ route: { params } }: ScreenProps<'WriteNote'>): ReactNode {
   const draft = useStoredDraft<NoteValues>(getNewNoteDraftName(params));
   if (!draft) {
     return null;
@@ -87,6 +87,6 @@ export function NewNoteScreen({ route: { params } }: ScreenProps<'NewNote'>): Re
   return params.sessionId ? (
     <SessionNoteForm params={params} draft={draft} sessionId={params.sessionId} />
   ) : (
-    <NewNoteForm params={params} draft={draft} />
+    <WriteNoteForm params={params} draft={draft} />
   );
 }
