@@ -12,7 +12,6 @@ from django.utils import timezone
 
 from enquadre.assessments.models import AssessmentResult
 from enquadre.assessments.scales import get_scale
-from enquadre.core.account_scope import get_active_account
 from enquadre.documents.models import Document
 from enquadre.finances.choices import EntryType
 from enquadre.finances.models import FinanceEntry, Payment

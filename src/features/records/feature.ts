@@ -6,10 +6,10 @@ import { EditNoteScreen } from './screens/EditNoteScreen';
 import { ExportRecordScreen } from './screens/ExportRecordScreen';
 import { FormulationConflictScreen } from './screens/FormulationConflictScreen';
 import { FormulationRevisionsScreen } from './screens/FormulationRevisionsScreen';
-import { WriteNoteScreen } from './screens/WriteNoteScreen';
 import { NoteConflictScreen } from './screens/NoteConflictScreen';
 import { NoteDetailScreen } from './screens/NoteDetailScreen';
 import { NoteRevisionsScreen } from './screens/NoteRevisionsScreen';
+import { WriteNoteScreen } from './screens/WriteNoteScreen';
 import { createNoteWrite, editFormulationWrite, editNoteWrite } from './writes';
 
 export const recordsFeature: Feature<RecordRoutes> = {

@@ -60,7 +60,7 @@ export function describeHistoryEvent(event: HistoryEvent, patientId: string): Ev
         icon: 'wallet-outline',
         tone: 'success',
         detail: convertDecimalToInput(event.detail),
-        route: { name: 'PatientRecord', params: { patientId, tab: 'finances' } },
+        route: { name: 'Payment', params: { paymentId: event.id } },
       };
     case 'export':
       return { icon: 'share-outline', tone: 'neutral' };

@@ -76,7 +76,11 @@ function WriteNoteForm({ params, draft, session }: WriteNoteFormProps): ReactNod
 
 function SessionNoteForm({ sessionId, ...formProps }: WriteNoteFormProps & { sessionId: string }): ReactNode {
   const query = useSession(sessionId);
-  return query.data ? <WriteNoteForm {...formProps} session={query.data} /> : <FallbackScreen query={query} />;
+  return query.data ? (
+    <WriteNoteForm {...formProps} session={query.data} />
+  ) : (
+    <FallbackScreen query={query} />
+  );
 }
 
 export function WriteNoteScreen({ route: { params } }: ScreenProps<'WriteNote'>): ReactNode {
