@@ -1,8 +1,10 @@
 import os
+from contextvars import Context
 from pathlib import Path
 
 import hypothesis
 import pytest
+from celery import Task
 from rest_framework.test import APIClient
 
 from dev.fakes import FakeNotifier
@@ -21,6 +23,13 @@ hypothesis.settings.load_profile("seeded")
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def isolate_task_context(monkeypatch):
+    """Run each eager task outside the test's account scope, as a worker would."""
+    apply_task = Task.apply
+    monkeypatch.setattr(Task, "apply", lambda *args, **kwargs: Context().run(apply_task, *args, **kwargs))
 
 
 @pytest.fixture

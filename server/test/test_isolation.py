@@ -1,42 +1,21 @@
 """Walks every model and route, so a new one is covered without a change here. It needs only its factory."""
 
-import importlib
-import pkgutil
 import re
 import uuid
 
-import factory
 import pytest
-from django.apps import apps
 from django.urls import get_resolver
 from drf_spectacular.generators import EndpointEnumerator
 from rest_framework import serializers
 from rest_framework.permissions import AllowAny
 from rest_framework.test import APIClient
 
-from enquadre.core.account_scope import MissingAccountScopeError, activate_account_scope
+from enquadre.core.account_scope import MissingAccountScopeError
 from enquadre.core.models import AccountOwnedModel
 from enquadre.core.views import AccountScopedView
-from test import factories
 from test.database import read_raw_row
+from test.routes import PATH_PARAMETER, TENANT_MODELS, create_path_rows, create_row, find_subclasses
 
-# Tables that hold no practice data.
-GLOBAL_MODEL_LABELS = {"accounts.Account", "accounts.DeviceToken", "core.RateLimitCounter"}
-PATH_PARAMETER = re.compile(r"\{(\w+)\}")
-
-for module in pkgutil.iter_modules(factories.__path__):
-    importlib.import_module(f"{factories.__name__}.{module.name}")
-
-
-def find_subclasses(base_class):
-    return [found for child in base_class.__subclasses__() for found in [child, *find_subclasses(child)]]
-
-
-TENANT_MODELS = [
-    model
-    for model in apps.get_models()
-    if model.__module__.startswith("enquadre.") and model._meta.label not in GLOBAL_MODEL_LABELS
-]
 PRIVATE_ROUTES = [
     pytest.param(method, path, callback.cls, id=f"{method} {path}")
     for path, _, method, callback in EndpointEnumerator(get_resolver().url_patterns).get_api_endpoints()
@@ -54,25 +33,6 @@ RELATION_FIELDS = [
     for name, field in serializer_class().fields.items()
     if isinstance(field, serializers.RelatedField | serializers.ManyRelatedField) and not field.read_only
 ]
-
-
-def create_row(model, account):
-    model_factories = find_subclasses(factory.django.DjangoModelFactory)
-    with activate_account_scope(account):
-        return next(found for found in model_factories if found._meta.model is model)()
-
-
-def get_parameter_model(name, view_class):
-    """`pk` identifies a row of the view's queryset; `patient_id` identifies a Patient, and so on."""
-    if name in {"pk", "id"}:
-        return view_class.queryset.model
-    model_name = name.removesuffix("_id").replace("_", "")
-    return next(model for model in TENANT_MODELS if model._meta.model_name == model_name)
-
-
-def create_path_rows(path, view_class, account):
-    names = PATH_PARAMETER.findall(path)
-    return {name: create_row(get_parameter_model(name, view_class), account) for name in names}
 
 
 def send_request(api_client, method, path, row_ids):

@@ -3,6 +3,8 @@ from config.settings.base import env
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["enquadre.accounts.authentication.DeviceTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["enquadre.accounts.permissions.HasActiveSubscription"],
+    # The OpenAPI file describes the API, so OPTIONS is not served.
+    "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["enquadre.core.renderers.OrjsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "enquadre.core.pagination.NewestFirstPagination",
