@@ -117,9 +117,8 @@ test('an expense written and paid offline reaches the cards once the connection 
   account,
 }) => {
   await openFinances(page, account);
-  await getCard(page, 'Balance').waitFor();
+  await getButton(page, 'Add an entry').click();
   await context.setOffline(true);
-  await getButton(page, 'New entry').click();
   await page.getByRole('radio', { name: 'Expense', exact: true }).click();
   await getField(page, 'Amount').fill('1400,00');
   await getField(page, 'Description').fill('Rent');

@@ -55,7 +55,7 @@ def seed_finances() -> None:
         month=current_month - relativedelta(months=1),
         recipient=ACCOUNTANT_EMAIL,
         outcome=DeliveryOutcome.SENT,
-        created_at=account.get_day_start(current_month),
+        created_at=account.get_day_start(current_month) + timedelta(hours=8),
     )
     for patient in Patient.objects.filter(name__in=PACKAGES):
         seed_package(patient)

@@ -29,7 +29,8 @@ export function useSessionChargeOffer(): (session: Session, status: ManualStatus
       return;
     }
     const usesPackage = charge.package !== null;
-    const amount = formatAmount(session.price);
+    // A missed session keeps its advance charge, whose amount may have been edited.
+    const amount = formatAmount(status === 'missed' && charge.entry ? charge.entry.amount : session.price);
     const answer = await askQuestion<'charge' | 'waive'>({
       title: t(isLateCancellation ? 'chargeOffer.cancelledTitle' : 'chargeOffer.missedTitle'),
       message: t(isLateCancellation ? 'chargeOffer.cancelledMessage' : 'chargeOffer.missedMessage'),

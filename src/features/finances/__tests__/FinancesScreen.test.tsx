@@ -42,7 +42,7 @@ it('shows the overdue and the later part on the receivable card', async () => {
   await renderFinances([]);
 
   expect(screen.getByRole('button', { name: /Receivable/ })).toHaveTextContent(
-    /2\.200,00.*440,00 overdue.*666,66 due after April/,
+    /2\.200,00.*440,00 overdue.*666,66 due later/,
   );
 });
 
@@ -58,6 +58,24 @@ it('shows the entries of one payment as one row', async () => {
   await renderFinances([buildReceivedEntry(), buildReceivedEntry({ id: 'entry-2' })]);
 
   expect(screen.getByRole('button', { name: /Marina/ })).toHaveTextContent(/400,00.*2 sessions · Pix/);
+});
+
+describe('with several upcoming entries above today’s', () => {
+  const entries = [RENT, buildFinanceEntry(), buildReceivedEntry({ id: 'received' })];
+
+  it('collapses them', async () => {
+    await renderFinances(entries);
+
+    expect(screen.queryByText('Room 12')).not.toBeOnTheScreen();
+  });
+
+  it('shows them on request', async () => {
+    await renderFinances(entries);
+
+    await pressButton('Show 2 upcoming entries');
+
+    expect(await screen.findByText('Room 12')).toBeOnTheScreen();
+  });
 });
 
 it('filters by type', async () => {

@@ -6,15 +6,13 @@ import { IconAvatar } from '@/components/ui/Avatar';
 import { usePatient } from '@/features/patients/queries';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import type { Tone } from '@/theme';
-import { formatDate } from '@/utils/dateFormatting';
-import { getYear } from '@/utils/plainDates';
 import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { AmountRow } from './AmountRow';
 import { SettleButton } from './SettleButton';
 import { type DisplayStatus, getDisplayStatus, sumSignedCents } from '../entries';
 import type { EntryGroup } from '../entryDays';
-import { describeEntry, describeEntryCount } from '../entryTexts';
+import { describeEntry, describeEntryCount, formatCompactDate } from '../entryTexts';
 
 export const STATUS_TONES: Record<DisplayStatus, Tone> = {
   pending: 'warning',
@@ -42,8 +40,7 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
   const tone = STATUS_TONES[status];
   const description = entries.length > 1 ? describeEntryCount(entries) : describeEntry(entry, timeZone);
   const title = showsPatient && patient ? patient.name : description;
-  const date = entry.payment?.date ?? entry.due_date;
-  const dateText = formatDate(date, getYear(date) === getYear(currentDate) ? 'shortDayMonth' : 'numeric');
+  const dateText = formatCompactDate(entry.payment?.date ?? entry.due_date, currentDate);
   const details = joinDetails(
     title !== description && description,
     showsDate && (entry.payment ? dateText : t('dueOn', { date: dateText })),
@@ -68,7 +65,10 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
         )
       }
       title={title}
-      subtitle={capitalizeText(details) || t(`categories.${entry.category}`)}
+      subtitle={
+        capitalizeText(details) ||
+        t(entry.description ? `categories.${entry.category}` : `types.${entry.type}`)
+      }
       cents={sumSignedCents(entries)}
       note={{ text: t(`statuses.${status}`), tone }}
       rowId={entry.id}

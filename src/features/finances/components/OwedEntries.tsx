@@ -11,7 +11,7 @@ import { useAccountCalendar } from '@/sync/useAccount';
 
 import { EntryRow } from './EntryRow';
 import { FigureCard } from './FigureCard';
-import { OverdueNote } from './OverdueNote';
+import { OverdueNote } from './FigureNotes';
 import { isOverdue, sortEntries, sumCents } from '../entries';
 import type { Entry } from '../queries';
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Row } from '@/components/ui/Stack';
-import { Typography } from '@/components/ui/Typography';
 import { convertToCents } from '@/utils/money';
 import type { PlainMonth } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
 import { FigureCard } from './FigureCard';
-import { ReceivableParts } from './ReceivableParts';
+import { FigureNote, ReceivableNotes } from './FigureNotes';
 import { formatAmount } from '../entryTexts';
 import type { FinanceSummary } from '../queries';
 
@@ -29,12 +28,12 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
         onPress={() => navigation.navigate('Projection', { month })}
       >
         <SegmentedProgressBar label={progressText} progress={progress} />
-        <Typography variant="secondary">
-          {joinDetails(
+        <FigureNote
+          text={joinDetails(
             progressText,
             t('cards.stillBooked', { amount: formatAmount(summary.open_session_amount) }),
           )}
-        </Typography>
+        />
       </FigureCard>
       <Row wraps gap="md" align="stretch">
         <FigureCard
@@ -43,9 +42,7 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
           cents={receivedCents}
           onPress={() => navigation.navigate('MonthFigure', { month, figure: 'received' })}
         >
-          <Typography variant="secondary">
-            {t('entryCount', { count: summary.received_entry_count })}
-          </Typography>
+          <FigureNote text={t('entryCount', { count: summary.received_entry_count })} />
         </FigureCard>
         <FigureCard
           isCompact
@@ -53,7 +50,7 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
           cents={convertToCents(summary.receivable_amount)}
           onPress={() => navigation.navigate('Receivable', { month })}
         >
-          <ReceivableParts summary={summary} month={month} />
+          <ReceivableNotes summary={summary} />
         </FigureCard>
         <FigureCard
           isCompact
@@ -61,9 +58,7 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
           cents={convertToCents(summary.paid_expense_amount)}
           onPress={() => navigation.navigate('MonthFigure', { month, figure: 'expenses' })}
         >
-          <Typography variant="secondary">
-            {t('cards.toPay', { amount: formatAmount(summary.pending_expense_amount) })}
-          </Typography>
+          <FigureNote text={t('cards.toPay', { amount: formatAmount(summary.pending_expense_amount) })} />
         </FigureCard>
         <FigureCard
           isCompact
@@ -71,7 +66,7 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
           cents={convertToCents(summary.balance)}
           onPress={() => navigation.navigate('MonthFigure', { month, figure: 'balance' })}
         >
-          <Typography variant="secondary">{t('cards.balanceFormula')}</Typography>
+          <FigureNote text={t('cards.balanceFormula')} />
         </FigureCard>
       </Row>
     </>

@@ -20,12 +20,20 @@ import { useOutbox, useRefusedInput } from '@/sync/useOutbox';
 import { joinDetails } from '@/utils/text';
 
 import { EntryFields } from '../components/EntryFields';
-import { useEntry } from '../detailHooks';
+import { useEntry, usePaymentEntries } from '../detailHooks';
 import { convertToFormValues, type EntryFormValues, findEntryChanges } from '../entryFormValues';
 import { describeService, formatAmount } from '../entryTexts';
 import type { Entry } from '../queries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';
 import { deleteEntryWrite, updateEntryWrite } from '../writes/entryWrites';
+
+function SharedPaymentNote({ paymentId }: { paymentId: string }): ReactNode {
+  const { t } = useTranslation('finances');
+  const entryCount = usePaymentEntries(paymentId).data?.length ?? 0;
+  return (
+    entryCount > 1 && <Banner tone="info" message={t('entryForm.sharedPayment', { total: entryCount })} />
+  );
+}
 
 function EditEntryForm({
   initialEntry,
@@ -95,6 +103,7 @@ function EditEntryForm({
         </RowGroup>
       )}
       <EntryFields form={form} hasSource={hasSource} isLocked={isLocked} />
+      {entry.payment && !isLocked && <SharedPaymentNote paymentId={entry.payment.id} />}
     </FormScreen>
   );
 }

@@ -32,6 +32,7 @@ export function FinancesScreen(): ReactNode {
   const summary = useServerQuery(summaryQuery, month);
   const entries = useServerQuery(monthEntriesQuery, month);
   const hasEntries = Boolean(entries.data?.length);
+  const isMonthEmpty = entries.data?.length === 0 && Number(summary.data?.projected_amount) === 0;
   const hasDelayedWrites = useOutboxState(
     (state) => state.pendingItems.length > 0 && (!state.isConnected || state.failureCount > 0),
   );
@@ -40,7 +41,7 @@ export function FinancesScreen(): ReactNode {
   const header = (
     <>
       <QueryContent query={summary} skeletonRowCount={4}>
-        {(data) => <SummaryCards summary={data} month={month} />}
+        {(data) => !isMonthEmpty && <SummaryCards summary={data} month={month} />}
       </QueryContent>
       {hasDelayedWrites && (
         <Typography variant="secondary" isCentered>
@@ -98,7 +99,7 @@ export function FinancesScreen(): ReactNode {
         }
         emptyState={emptyState}
       />
-      <FloatingButton label={t('list.newEntry')} onPress={openEntryForm} />
+      {!isMonthEmpty && <FloatingButton label={t('list.newEntry')} onPress={openEntryForm} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { convertToCents } from '@/utils/money';
 import { AmountRow } from '../components/AmountRow';
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
-import { ReceivableParts } from '../components/ReceivableParts';
+import { ReceivableNotes } from '../components/FigureNotes';
 import { formatAmount } from '../entryTexts';
 import { patientBalancesQuery, receivableEntriesQuery, summaryQuery } from '../queries';
 
@@ -87,7 +87,7 @@ export function ReceivableScreen({ route }: ScreenProps<'Receivable'>): ReactNod
     <>
       {summary && (
         <FigureCard label={t('receivable.allPending')} cents={convertToCents(summary.receivable_amount)}>
-          <ReceivableParts summary={summary} month={month} />
+          <ReceivableNotes summary={summary} />
         </FigureCard>
       )}
       <SegmentedControl
