@@ -68,7 +68,7 @@ test('reminders can be turned on later for a patient imported without a birth da
   await submitImport(page);
   await getButton(page, /João Lima/).click();
   await getButton(page, 'More options').click();
-  await getButton(page, /^Edit/).click();
+  await getButton(page, /^Patient details/).click();
 
   await page.getByRole('switch', { name: /reminders/i }).click();
   await getButton(page, 'Save').click();

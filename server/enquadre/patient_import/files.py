@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import zipfile
 from collections.abc import Iterator
 from datetime import date
@@ -35,7 +36,9 @@ def _build_unreadable_error(cause: str) -> RequestError:
 
 
 def _read_csv(content: bytes) -> Table:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    # The library's noise score would reject or misread a file that has many prices, so the order decides.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     if match is None or "\0" in str(match):
         raise _build_unreadable_error("it is not text")
 

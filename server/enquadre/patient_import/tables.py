@@ -19,7 +19,7 @@ from enquadre.patient_import.limits import (
 # Text that is copied from WhatsApp or a contacts app carries direction marks.
 INVISIBLE_CHARACTERS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 TOTAL_PATTERN = re.compile(r"(sub)?tota(l|is)\b", re.IGNORECASE)
-UNIT_PATTERN = re.compile(r"[(\[]\D*[)\]]")
+UNIT_PATTERN = re.compile(r"[(\[]\D*[)\]]|R\$|\W+")
 
 
 @dataclass(frozen=True)

@@ -23,7 +23,7 @@ FILE_VARIANTS = {
     "separator hint": f"sep=;\n{CLEAN_CSV}",
     "commas in a header": f"{HEADER};Endereço (rua, número, bairro)\n{ROW};Rua A, 1, Centro",
     "repeated header": f"{CLEAN_CSV}{HEADER}\n",
-    "units and total rows": f"{HEADER}\n;;(dd/mm/aaaa);;(R$)\n{ROW}\nTotal;;;;1200,50",
+    "units and total rows": f"{HEADER}\n-;;(dd/mm/aaaa);;R$\n{ROW}\nTotal;;;;1200,50",
     "english headers": f"FULL NAME;mobile;Date of Birth;Tax ID;Fee\n{ROW}",
     "decomposed accents": CLEAN_CSV.replace("ã", "a\u0303"),
     "xlsx with typed cells": build_xlsx(Sheet=[["Pacientes"], [], *TYPED_ROWS]),
@@ -50,6 +50,15 @@ def test_variant_gives_the_same_patient(api_client, variant):
         "01234567890",
         "1200.50",
     ]
+
+
+@pytest.mark.parametrize("encoding", ["cp1252", "utf-8"])
+@pytest.mark.parametrize("name", ["João", "CONCEIÇÃO", "Érica D’Ávila"])
+def test_file_with_many_prices_keeps_its_accents(api_client, name, encoding):
+    rows = [f"{row_name};(11) 98765-4321;R$ 200,00" for row_name in ["Ana"] * 299 + [name]]
+    content = "\r\n".join(["NOME;TEL;PREÇO", *rows]).encode(encoding)
+
+    assert preview_file(api_client, content)["rows"][-1]["name"] == name
 
 
 def test_sheet_is_named_when_another_has_data(api_client):

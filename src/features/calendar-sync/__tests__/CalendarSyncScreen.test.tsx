@@ -117,7 +117,7 @@ it.each([
   ['Cancel', 0],
 ])('after the answer %s, sends %s disconnect requests', async (answer, expectedCount) => {
   const { server } = await renderScreen();
-  await pressButton('Stop syncing');
+  await pressButton('Disconnect Google Calendar');
 
   await pressButton(answer);
 

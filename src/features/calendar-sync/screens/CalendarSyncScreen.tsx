@@ -31,6 +31,7 @@ export function CalendarSyncScreen(): ReactNode {
     return <FallbackScreen query={query} />;
   }
   const isConnected = calendar.status === 'connected';
+  const isLost = isConnectionLost(calendar.status);
   const isDisabled = isPaused || !calendar.is_available;
 
   async function confirmDisconnection(): Promise<void> {
@@ -62,7 +63,15 @@ export function CalendarSyncScreen(): ReactNode {
           </>
         )}
         <SyncRules />
-        {calendar.status !== 'disconnected' && (
+        {isLost && (
+          <ActionButton
+            variant="plain"
+            label={t('disconnection.keep')}
+            isBusy={disconnect.isRunning}
+            onPress={disconnect.run}
+          />
+        )}
+        {isConnected && (
           <ActionButton
             variant="danger"
             label={t('disconnection.action')}
@@ -83,7 +92,7 @@ export function CalendarSyncScreen(): ReactNode {
         ) : (
           <ActionButton
             icon="link-outline"
-            label={t(isConnectionLost(calendar.status) ? 'reconnect' : 'connect')}
+            label={t(isLost ? 'reconnect' : 'connect')}
             isBusy={connect.isRunning}
             isDisabled={isDisabled}
             onPress={connect.run}

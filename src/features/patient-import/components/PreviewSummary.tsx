@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
-import { SplitTitle } from '@/components/ui/SplitTitle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 
@@ -30,7 +29,7 @@ export function PreviewSummary({
             <Typography variant="secondary" numberOfLines={1} ellipsizeMode="middle">
               {name}
             </Typography>
-            <SplitTitle text={t('preview.readyCount', { newCount, rowCount: preview.rows.length })} />
+            <Typography variant="title">{t('preview.readyCount', { newCount, rowCount: preview.rows.length })}</Typography>
           </Column>
           <Pill role="button" icon="swap-horizontal" label={t('preview.replace')} onPress={onReplace} />
         </Row>
