@@ -4,7 +4,6 @@ from http import HTTPStatus
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.utils import translation
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_GET
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -57,7 +56,6 @@ class CalendarSyncView(AccountScopedView):
 
 
 @require_GET
-@never_cache
 def handle_oauth_callback(request: HttpRequest) -> HttpResponse:
     """Google sends the browser here. The request has no token, so `state` identifies the account."""
     authorization = services.consume_authorization(request.GET.get("state", ""))

@@ -61,6 +61,22 @@ class RowParser:
 
     def parse_row(self, row_cells: Sequence[str]) -> ParsedRow:
         texts = self._collect_texts(row_cells)
+        values, problems = self._parse_texts(texts)
+        try:
+            values = self._serializer.run_validation(values)
+        except ValidationError as error:
+            for field, [code, *_] in cast(dict[str, list[str]], error.get_codes()).items():
+                # A field that another requires may be absent only because its text has a problem.
+                if not (code == "required" and problems):
+                    problems[field] = PROBLEMS_BY_ERROR_CODE.get(code, CellProblem.INVALID)
+        if not problems:
+            return ParsedRow(values[ColumnField.NAME], values, errors=[])
+        errors = [
+            RowError(field, problem, texts[field][:MAX_EXCERPT_LENGTH]) for field, problem in problems.items()
+        ]
+        return ParsedRow(texts[ColumnField.NAME][:MAX_EXCERPT_LENGTH], values={}, errors=errors)
+
+    def _parse_texts(self, texts: dict[str, str]) -> tuple[dict[str, Any], dict[str, CellProblem]]:
         values: dict[str, Any] = {}
         problems: dict[str, CellProblem] = {
             field: CellProblem.MISSING for field in REQUIRED_FIELDS if not texts[field]
@@ -74,20 +90,7 @@ class RowParser:
         # A child's row often has one number, which is the guardian's.
         if texts[ColumnField.GUARDIAN_NAME] and ColumnField.PHONE in values:
             values.setdefault(ColumnField.GUARDIAN_PHONE, values[ColumnField.PHONE])
-
-        try:
-            values = self._serializer.run_validation(values)
-        except ValidationError as error:
-            for field, [code, *_] in cast(dict[str, list[str]], error.get_codes()).items():
-                # A field that another requires may be absent only because of a problem found above.
-                if not (code == "required" and problems):
-                    problems[field] = PROBLEMS_BY_ERROR_CODE.get(code, CellProblem.INVALID)
-
-        errors = [
-            RowError(field, problem, texts[field][:MAX_EXCERPT_LENGTH]) for field, problem in problems.items()
-        ]
-        name = texts[ColumnField.NAME][:MAX_EXCERPT_LENGTH] if errors else values[ColumnField.NAME]
-        return ParsedRow(name, {} if errors else values, errors)
+        return values, problems
 
     def _collect_texts(self, row_cells: Sequence[str]) -> dict[str, str]:
         """Return each field's text. Several columns of one field become its lines."""

@@ -29,7 +29,9 @@ export function PreviewSummary({
             <Typography variant="secondary" numberOfLines={1} ellipsizeMode="middle">
               {name}
             </Typography>
-            <Typography variant="title">{t('preview.readyCount', { newCount, rowCount: preview.rows.length })}</Typography>
+            <Typography variant="title">
+              {t('preview.readyCount', { newCount, rowCount: preview.rows.length })}
+            </Typography>
           </Column>
           <Pill role="button" icon="swap-horizontal" label={t('preview.replace')} onPress={onReplace} />
         </Row>
