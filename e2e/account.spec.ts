@@ -7,6 +7,7 @@ import { getButton, getField, getText, selectTab, submitSignIn } from './support
 import { getInstantInHours, HOUR_MS } from './support/dates';
 import { expect, openApp, runScans, test } from './support/fixtures';
 import { waitForEmailText, waitForPasswordLink } from './support/mail';
+import { chooseSpreadsheet } from './support/patientImport';
 import { waitForDownload } from './support/pdf';
 
 const NEW_PASSWORD = 'a quiet consulting room';
@@ -42,6 +43,19 @@ test('an invited psychologist sets her password and sees the checklist', async (
   await getButton(page, 'Not now').click();
 
   await expect(getText(page, 'First steps · 0 of 3')).toBeVisible();
+});
+
+test("an import completes the checklist's patient step", async ({ page, account }) => {
+  await openApp(page, account);
+  await getButton(page, 'Import from a spreadsheet').click();
+
+  await chooseSpreadsheet(page);
+  await getButton(page, /^Import \d+ patients/).click();
+  await getButton(page, 'Import without reminders').click();
+  await getButton(page, 'See patients').click();
+  await selectTab(page, 'Agenda');
+
+  await expect(getButton(page, '1st patient: done')).toBeVisible();
 });
 
 test('the checklist disappears with the first session', async ({ page, account }) => {
@@ -141,10 +155,8 @@ test('a deleted account is gone after 14 days', async ({ page, account, request 
 
   await runScans(request, Date.now() + 14 * 24 * HOUR_MS);
 
-  const data = { email: account.email, password: account.password };
-  await expect
-    .poll(async () => (await (await request.post('/auth/sign-in', { data })).json()).code)
-    .toBe('invalid_credentials');
+  await submitSignIn(page, account);
+  await expect(page.getByRole('alert')).toHaveText(/Wrong e-mail or password/);
 });
 
 test('an erased patient leaves the account', async ({ page, account }) => {

@@ -34,6 +34,8 @@ test('password reset', async ({ page, request, account, t, captureScreen }) => {
   }
   await page.goto(link);
   await captureScreen('account-web-password-link-used');
+  await page.getByRole('link').click();
+  await captureScreen('account-web-reset');
 });
 
 test('checklist, password and privacy', async ({ page, account, t, captureScreen }) => {

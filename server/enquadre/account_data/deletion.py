@@ -11,7 +11,6 @@ from django.utils.translation import gettext as _
 from enquadre.accounts.emails import queue_owner_email
 from enquadre.accounts.models import DELETION_GRACE_PERIOD, Account
 from enquadre.core.account_scope import get_active_account
-from enquadre.core.errors import ConflictError
 from enquadre.core.formatting import format_local_time, format_long_date
 from enquadre.core.invalidation import broadcast_invalidation
 from enquadre.messaging.models import MessageState, OutgoingMessage
@@ -21,7 +20,8 @@ from enquadre.messaging.services import delete_unsent_message
 @transaction.atomic
 def request_deletion() -> None:
     """Schedule the purge. A repeated request keeps the first date and sends no second e-mail."""
-    account = _lock_active_account()
+    account = get_active_account()
+    account.refresh_from_db(from_queryset=Account.objects.select_for_update(no_key=True))
     if account.deletion_requested_at:
         return
     account.deletion_requested_at = timezone.now()
@@ -33,12 +33,8 @@ def request_deletion() -> None:
     broadcast_invalidation("account")
 
 
-@transaction.atomic
 def cancel_deletion() -> None:
-    account = _lock_active_account()
-    # From then on, an interrupted purge may already have deleted files.
-    if account.purge_at and account.purge_at <= timezone.now():
-        raise ConflictError(code="deletion_final", message=f"purge_at={account.purge_at} has passed")
+    account = get_active_account()
     account.deletion_requested_at = None
     account.save(update_fields=["deletion_requested_at"])
     broadcast_invalidation("account")
@@ -50,12 +46,6 @@ def format_deadline(instant: datetime) -> str:
         "date": format_long_date(local_date),
         "time": format_local_time(instant),
     }
-
-
-def _lock_active_account() -> Account:
-    account = get_active_account()
-    account.refresh_from_db(from_queryset=Account.objects.select_for_update(no_key=True))
-    return account
 
 
 def _queue_deletion_email(*, purge_at: datetime) -> None:

@@ -84,11 +84,8 @@ class DeletionPage(SignedInPage):
 
 class CancelDeletionAction(SignedInPage):
     def post(self, request: HttpRequest) -> HttpResponse:
-        try:
-            cancel_deletion()
-            messages.success(request, _("Deletion cancelled. Your account stays as it is."))
-        except ConflictError:
-            messages.error(request, _("The 14 days have passed, so the deletion can no longer be cancelled."))
+        cancel_deletion()
+        messages.success(request, _("Deletion cancelled. Your account stays as it is."))
         return redirect("my-data")
 
 

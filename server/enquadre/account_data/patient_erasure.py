@@ -22,6 +22,7 @@ PATIENT_RESOURCES = (
     "series",
     "notifications",
     "recordings",
+    "risk-flags",
     "documents",
     "invoices",
     *FINANCE_RESOURCES,

@@ -48,7 +48,8 @@ def delete_expired_exports(*, current_time: datetime) -> None:
 @shared_task(queue=LONG_QUEUE)
 def purge_due_account(account_id: UUID, current_time: datetime) -> None:
     if account := get_accounts_due_for_purge(current_time).filter(id=account_id).first():
-        purge_account(account, current_time=current_time)
+        with activate_account_scope(account):
+            purge_account(current_time=current_time)
 
 
 @register_scan(interval=timedelta(minutes=15))

@@ -80,6 +80,11 @@ class Account(AbstractBaseUser):
         """When a requested deletion can no longer be cancelled."""
         return self.deletion_requested_at + DELETION_GRACE_PERIOD if self.deletion_requested_at else None
 
+    @property
+    def is_active(self) -> bool:  # type: ignore[override]
+        """False once the purge may be under way. Django then refuses every password, token and session."""
+        return self.purge_at is None or timezone.now() < self.purge_at
+
     def convert_to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(self.tzinfo)
 

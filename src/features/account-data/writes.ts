@@ -2,6 +2,7 @@ import { patientsQuery } from '@/features/patients/queries';
 import { sessionMonthQuery, unresolvedSessionsQuery } from '@/features/scheduling/queries';
 import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
+import { removeRow } from '@/utils/rows';
 
 /** It goes through the outbox so that it follows her unsent writes, which would otherwise bring her back. */
 export const erasePatientWrite: WriteDefinition<{ patientId: string }> = {
@@ -11,7 +12,7 @@ export const erasePatientWrite: WriteDefinition<{ patientId: string }> = {
     api.DELETE('/patients/{patient_id}/data', { params: { path: { patient_id: patientId } } }),
   getRowIds: ({ patientId }) => [patientId],
   getOptimisticUpdates: ({ patientId }) => [
-    updateQuery(patientsQuery, (patients) => patients.filter(({ id }) => id !== patientId)),
+    updateQuery(patientsQuery, (patients) => removeRow(patients, patientId)),
     updateQuery(sessionMonthQuery, (sessions) => sessions.filter(({ patient }) => patient !== patientId)),
     updateQuery(unresolvedSessionsQuery, ({ sessions, total_count }) => {
       const keptSessions = sessions.filter(({ patient }) => patient !== patientId);

@@ -7,6 +7,7 @@ from django.apps import apps
 
 from enquadre.account_data.export.tables import INTERNAL_MODELS, build_table_entries
 from enquadre.core.account_scope import activate_account_scope
+from enquadre.patients.models import Patient
 from test.clock import parse_local_time
 from test.factories.account_data import create_row_of_each_model
 from test.factories.documents import SignedDocumentFactory
@@ -86,6 +87,33 @@ def test_patient_spreadsheet_has_values_as_typed_in_brazil(download_archive):
     row = read_first_csv_row(download_archive(), "pacientes.csv")
 
     assert row == "Marina Albuquerque;14/03/1992;(11) 98765-4321;;012.345.678-90;1200,00;;;;"
+
+
+def test_patient_spreadsheet_can_be_imported(api_client, download_archive):
+    field_names = [
+        "name",
+        "birth_date",
+        "phone",
+        "cpf",
+        "default_price",
+        "guardian_name",
+        "guardian_phone",
+        "notes",
+    ]
+    PatientFactory(
+        cpf="01234567890",
+        default_price=Decimal("1200.00"),
+        guardian_name="Carla Albuquerque",
+        guardian_phone="+351912345678",
+        notes="Prefere manhãs; evita sextas.",
+    )
+    expected_values = Patient.objects.values(*field_names).get()
+    spreadsheet = download_archive().read("pacientes.csv")
+    Patient.objects.all().delete()
+
+    api_client.post("/patient-import", spreadsheet, content_type="application/octet-stream")
+
+    assert Patient.objects.values(*field_names).get() == expected_values
 
 
 def test_session_spreadsheet_uses_account_time_zone(download_archive):

@@ -60,7 +60,7 @@ def test_answers_do_not_reveal_whether_account_exists(email):
     assert [request_reset(email).status_code for _ in range(4)] == [204, 204, 204, 429]
 
 
-def test_one_address_cannot_try_many_emails():
+def test_one_ip_cannot_try_many_emails():
     for index in range(20):
         request_reset(f"owner{index}@example.org")
 
@@ -108,6 +108,12 @@ def test_reset_lifts_sign_in_rate_limit(account, client):
     submit_password(client, build_password_url(account))
 
     assert sign_in(account, NEW_PASSWORD).status_code == 200
+
+
+def test_form_names_login_for_password_manager(account, client):
+    page = client.get(client.get(build_password_url(account)).url).text
+
+    assert f'autocomplete="username" value="{account.owner_email}"' in page
 
 
 def test_link_works_once(account, client):

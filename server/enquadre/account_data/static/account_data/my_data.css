@@ -27,7 +27,22 @@
 
 progress {
   width: 100%;
-  height: 24px;
+  height: 18px;
   margin-top: 8px;
-  accent-color: var(--accent-mark);
+  border: 0;
+  background: rgb(128 128 128 / 25%);
+  appearance: none;
+  mask: repeating-linear-gradient(90deg, black 0 4px, transparent 4px 10px);
+}
+
+progress::-webkit-progress-bar {
+  background: none;
+}
+
+progress::-webkit-progress-value {
+  background: var(--accent-mark);
+}
+
+progress::-moz-progress-bar {
+  background: var(--accent-mark);
 }

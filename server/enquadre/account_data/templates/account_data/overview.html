@@ -24,6 +24,10 @@
         {% endblocktranslate %}
       </p>
       <a class="button" href="{% url 'my-data-download' %}">{% translate "Download the file" %}</a>
+      <form method="post" action="{% url 'my-data-export' %}">
+        {% csrf_token %}
+        <button class="button secondary">{% translate "Prepare a new file" %}</button>
+      </form>
     {% else %}
       <h2>{% translate "Export everything" %}</h2>
       <p class="secondary">{% translate "One ZIP file with each patient’s record, the signed documents, the invoices and all your data." %}</p>

@@ -6,7 +6,7 @@
     <p class="secondary">{% translate "Saving it signs your account out of every phone." %}</p>
     <form method="post">
       {# Tells a password manager which login the password belongs to. #}
-      <input hidden autocomplete="username" value="{{ form.account.owner_email }}">
+      <input hidden autocomplete="username" value="{{ form.user.owner_email }}">
       {% include "accounts/form_fields.html" %}
       <button class="button">{% translate "Save password" %}</button>
     </form>
