@@ -44,8 +44,7 @@
 
 // The second part is set in the italic serif, as in the app.
 #let render-title(first-part, second-part) = block(below: 1.4em, {
-  text(size: 22pt, weight: 700, first-part)
-  [ ]
+  text(size: 22pt, weight: 700)[#first-part ]
   text(size: 25pt, font: ("Instrument Serif", "Noto Emoji"), style: "italic", second-part)
 })
 
