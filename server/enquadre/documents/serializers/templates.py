@@ -55,7 +55,8 @@ class PrefillInputsSerializer(PrefillTargetSerializer):
         start_date, end_date = attrs.get("start_date"), attrs.get("end_date")
         if start_date and end_date and end_date < start_date:
             raise serializers.ValidationError(
-                {"end_date": f"end_date={end_date} is before start_date={start_date}"}, code="period_reversed"
+                {"end_date": f"end_date={end_date} is before start_date={start_date}"},
+                code="attendance_period_reversed",
             )
         return attrs
 

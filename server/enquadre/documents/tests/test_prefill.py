@@ -163,7 +163,7 @@ def test_declaration_lists_only_sessions_attended_in_period(api_client, patient)
     ("period", "expected_code"),
     [
         ({"start_date": "2027-01-06"}, "no_attended_sessions"),
-        ({"start_date": "2027-01-09"}, "period_reversed"),
+        ({"start_date": "2027-01-09"}, "attendance_period_reversed"),
         ({"end_date": "9999-12-31"}, "year_out_of_range"),
     ],
 )
