@@ -144,3 +144,23 @@ test('the urgent notification opens the flagged record', async ({ page, account 
 
   await expect(getButton(page, 'An answer indicates risk')).toBeVisible();
 });
+
+test.describe('while a session is being recorded', () => {
+  test.use({ permissions: ['microphone'] });
+
+  test('the recording bar does not lead out of the questionnaire', async ({ page, account }) => {
+    const patient = await account.createPatient();
+    await account.createSession({ patient: patient.id, start: getInstantInHours(0) });
+    await openApp(page, account);
+    await getButton(page, 'Start recording').click();
+    await getButton(page, 'I have written consent').click();
+    await getButton(page, 'Keep recording and go back').click();
+    await openAssessments(page);
+    await answerGad7InPerson(page);
+
+    await getButton(page, /Back to the recording/).click();
+    await getButton(page, 'Leave the questionnaire').click();
+
+    await expect(getText(page, 'Only Helena can leave this screen')).toBeVisible();
+  });
+});

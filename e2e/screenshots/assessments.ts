@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, selectTab } from '../support/actions';
+import { getButton, openAgendaDate, selectTab } from '../support/actions';
 import { getInstantInHours } from '../support/dates';
 import { createAccount, openApp } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
@@ -102,4 +102,8 @@ test('patient page', async ({ page, request, locale, captureScreen }) => {
   await captureScreen('assessments-page-form');
   await page.getByRole('button').click();
   await captureScreen('assessments-page-submitted');
+  const session = await account.createSession({ patient: patient.id, start: getInstantInHours(72) });
+  await openApp(page, account);
+  await openAgendaDate(page, session.start);
+  await captureScreen('assessments-risk-agenda');
 });

@@ -3,9 +3,11 @@ import type { AssessmentScore, Scale, ScaleBand } from './queries';
 export const CHART_FONT_SIZE = 11;
 
 const PLOT_HEIGHT = 156;
-const AVERAGE_CHARACTER_WIDTH = 5.6;
+const AVERAGE_CHARACTER_WIDTH = 6;
+const CAP_HEIGHT_RATIO = 0.7;
 const DATE_LABEL_WIDTH = 44;
 const SCORE_LABEL_WIDTH = 17;
+const SCORE_LABEL_OFFSET = 9;
 const LABEL_HEIGHT = 14;
 // With more points, a label on each one would cover the line.
 const MAX_SPARSE_POINT_COUNT = 12;
@@ -21,7 +23,7 @@ export type ChartLayout = {
   bandAreas: { band: ScaleBand; y: number; height: number }[];
   /** Each list is in order of time. */
   points: ChartPoint[];
-  pointsWithScore: ChartPoint[];
+  scoreLabels: ChartPoint[];
   pointsWithDate: ChartPoint[];
 };
 
@@ -77,6 +79,20 @@ export function computeChartLayout({
   const keyPoints = [...highlightedPoints, ...points.slice(-1), ...points.slice(0, 1)];
   const isDense = points.length > MAX_SPARSE_POINT_COUNT;
   const plotBottom = labelHeight + PLOT_HEIGHT;
+  const scoreLabelWidth = SCORE_LABEL_WIDTH * fontScale;
+  const pointsWithScore = selectSpacedPoints(
+    isDense ? keyPoints : [...keyPoints, ...points],
+    scoreLabelWidth,
+  );
+
+  /** A score goes above its point, unless the line passes there and there is room below. */
+  function computeScoreBaseline({ x, y }: ChartPoint): number {
+    const isLineAbove = points.some(
+      (other) => Math.abs(other.x - x) < scoreLabelWidth && other.y < y - SCORE_LABEL_OFFSET,
+    );
+    const baselineBelow = y + SCORE_LABEL_OFFSET + CHART_FONT_SIZE * fontScale * CAP_HEIGHT_RATIO;
+    return isLineAbove && baselineBelow <= plotBottom ? baselineBelow : y - SCORE_LABEL_OFFSET;
+  }
 
   return {
     height: plotBottom + 2.3 * labelHeight,
@@ -89,10 +105,7 @@ export function computeChartLayout({
       height: (band.max_score - band.min_score + 1) * heightPerPoint,
     })),
     points,
-    pointsWithScore: selectSpacedPoints(
-      isDense ? keyPoints : [...keyPoints, ...points],
-      SCORE_LABEL_WIDTH * fontScale,
-    ),
+    scoreLabels: pointsWithScore.map((point) => ({ ...point, y: computeScoreBaseline(point) })),
     pointsWithDate: selectSpacedPoints([...keyPoints, ...points], DATE_LABEL_WIDTH * fontScale),
   };
 }

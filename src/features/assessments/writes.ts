@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/client';
 import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
-import { appendRow } from '@/utils/rows';
+import { appendRow, removeRow } from '@/utils/rows';
 import { joinDetails } from '@/utils/text';
 
 import { openRiskFlagsQuery, type RiskFlag } from './queries';
@@ -38,9 +38,7 @@ export const acknowledgeRiskFlagWrite: WriteDefinition<RiskFlag> = {
   resources: ['risk-flags', 'assessment-results'],
   send: (api, { id }) => api.POST('/risk-flags/{id}/acknowledge', { params: { path: { id } } }),
   getRowIds: () => [],
-  getOptimisticUpdates: ({ id }) => [
-    updateQuery(openRiskFlagsQuery, (flags) => flags.filter((flag) => flag.id !== id)),
-  ],
+  getOptimisticUpdates: ({ id }) => [updateQuery(openRiskFlagsQuery, (flags) => removeRow(flags, id))],
   describeInput: ({ patient }, { getPatientName }) => ({
     title: joinDetails(i18next.t('assessments:risk.acknowledged'), getPatientName(patient)),
     details: [],

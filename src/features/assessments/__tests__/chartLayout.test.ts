@@ -59,7 +59,17 @@ it('keeps the dates of fifty points from overlapping', () => {
 });
 
 it('labels the first, highlighted and last of fifty scores', () => {
-  const { pointsWithScore } = computeLayout(fiftyWeeklyEntries, '20');
+  const { scoreLabels } = computeLayout(fiftyWeeklyEntries, '20');
 
-  expect(pointsWithScore.map(({ result }) => result.id)).toEqual(['0', '20', '49']);
+  expect(scoreLabels.map(({ result }) => result.id)).toEqual(['0', '20', '49']);
+});
+
+it('puts a score under its point when the line falls steeply to it', () => {
+  const { points, scoreLabels } = computeLayout([
+    [0, 20],
+    [99, 20],
+    [100, 10],
+  ]);
+
+  expect(scoreLabels.at(-1)!.y).toBeGreaterThan(points.at(-1)!.y);
 });

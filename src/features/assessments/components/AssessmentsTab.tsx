@@ -93,12 +93,17 @@ function PatientAssessments({ patient }: { patient: Patient }): ReactNode {
       />
     );
   }
+  const emptyReason = overview.unsentResults.length + overview.invitations.length > 0 ? 'waiting' : 'empty';
   return (
     <ScreenContent onRefresh={overview.refetch}>
       <SyncBanner />
       {overviewRows}
       {overview.isLoaded ? (
-        <EmptyState icon="pulse" title={t('tab.emptyTitle')} message={t('tab.emptyMessage')} />
+        <EmptyState
+          icon="pulse"
+          title={t(`tab.${emptyReason}.title`)}
+          message={t(`tab.${emptyReason}.message`)}
+        />
       ) : (
         <QueryFallback query={overview} skeletonRowCount={3} />
       )}

@@ -8,7 +8,6 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { formatDate } from '@/utils/dateFormatting';
 import { joinDetails } from '@/utils/text';
 
 import { DetailHeader } from '../components/DetailHeader';
@@ -22,13 +21,13 @@ import { deleteMeetingWrite } from '../writes/meetingWrites';
 
 function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation('supervision');
-  const { formatInstant, toLocal } = useAccountCalendar();
+  const { formatInstant } = useAccountCalendar();
   const { group, label } = useMeetingGroup(meeting);
   return (
     <>
       <DetailTitle
         rowId={meeting.id}
-        title={t('meetings.detailTitle', { date: formatDate(toLocal(meeting.date).date, 'dayMonth') })}
+        title={t('meetings.detailTitle')}
         subtitle={joinDetails(label, formatInstant(meeting.date))}
       />
       <TextCard label={t('meetings.notes')} text={meeting.notes} emptyMessage={t('meetings.noNotes')} />

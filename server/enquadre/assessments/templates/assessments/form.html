@@ -30,7 +30,10 @@
           <label class="option">{{ choice.tag }} {{ choice.choice_label }}</label>
         {% endfor %}
         {% if field.errors %}<p class="errorlist">{% translate "Choose one of the answers." %}</p>{% endif %}
-        {% if item.min_risk_value is not None %}{% include "assessments/safety_notice.html" %}{% endif %}
+        {% if item.min_risk_value is not None %}
+          {% include "patient_links/crisis_numbers.html" %}
+          {% include "assessments/safety_notice.html" %}
+        {% endif %}
       </fieldset>
     {% endfor %}
     <button class="button">{% translate "Send my answers" %}</button>

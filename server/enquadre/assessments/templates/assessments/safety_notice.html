@@ -1,5 +1,4 @@
 {% load i18n %}
-{% include "patient_links/crisis_numbers.html" %}
 <p class="safety-note">
   {% blocktranslate trimmed %}
     Answers are not watched live, and may take a while to be read. Outside Brazil, call your local emergency number.

@@ -15,6 +15,8 @@
       <a class="button" href="tel:188">{% translate "Call CVV 188" %}</a>
       <a class="button secondary" href="tel:192">{% translate "Call SAMU 192" %}</a>
     </section>
+  {% else %}
+    {% include "patient_links/crisis_numbers.html" %}
   {% endif %}
   {% include "assessments/safety_notice.html" %}
 {% endblock %}

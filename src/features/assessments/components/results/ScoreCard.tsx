@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -39,8 +40,8 @@ export function ScoreCard({ scale, result, previousScore, chartResults }: ScoreC
   return (
     <Card label={joinDetails(scale.short_name, scale.topic)} gap="xs">
       <Row accessible wraps gap="xs" justify="space-between">
-        <Row gap="sm" align="baseline" style={{ flexShrink: 1 }}>
-          <Typography variant="title" style={{ flexShrink: 0 }}>
+        <Row gap="sm" align="baseline" style={styles.scoreLine}>
+          <Typography variant="title" style={styles.score}>
             {result.score}
           </Typography>
           <Typography color="textSecondary">
@@ -59,3 +60,5 @@ export function ScoreCard({ scale, result, previousScore, chartResults }: ScoreC
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ scoreLine: { flexShrink: 1 }, score: { flexShrink: 0 } });

@@ -18,7 +18,6 @@ const MAX_FONT_SCALE = 1.4;
 const DESCRIBED_LATEST_POINT_COUNT = 4;
 const MAX_BAND_OPACITY = 0.24;
 const BAND_GAP = 2;
-const LABEL_OFFSET = 9;
 
 type ScoreChartProps = { scale: Scale; results: AssessmentScore[]; highlightedId: string };
 
@@ -84,11 +83,11 @@ export function ScoreChart({ scale, results, highlightedId }: ScoreChartProps): 
               <Circle key={result.id} cx={x} cy={y} r={layout.isDense ? 1.7 : 4} fill={palette.text} />
             ),
           )}
-          {layout.pointsWithScore.map(({ result, x, y }) => (
+          {layout.scoreLabels.map(({ result, x, y }) => (
             <Text
               key={result.id}
               x={x}
-              y={y - LABEL_OFFSET}
+              y={y}
               textAnchor="middle"
               fontSize={fontSize}
               fontFamily={FONT_FAMILY.semibold}
