@@ -19,6 +19,8 @@ def seed_records() -> None:
     """Create the active account's sample records. Today's done sessions are left without a note."""
     patients = {patient.name: patient for patient in Patient.objects.all()}
     ProgressNote.objects.bulk_create(note for patient in patients.values() for note in build_notes(patient))
+    # seed_recordings gives this session a summary that awaits review.
+    ProgressNote.objects.filter(patient=patients["Marina Albuquerque"]).latest("clinical_date").delete()
     seed_revisions(patients["Marina Albuquerque"])
     seed_past_anamnesis(patients["Marina Albuquerque"], answers=record_texts.ADULT_ANSWERS)
     seed_past_anamnesis(patients["Bento Figueiredo"], answers=record_texts.CHILD_ANSWERS)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from django.db.models import OuterRef, Subquery
-from django.db.models.functions import Length
+from django.db.models.functions import Coalesce, Length, TruncDate
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.patients.models import Patient
@@ -33,14 +33,23 @@ def find_last_note_with_plan(session: Session) -> ProgressNote | None:
 
 
 def list_session_notes(month_start: date) -> list[dict[str, Any]]:
-    """Return the id of the latest note of each session of the month that has one."""
+    """Return the id of the latest note of each session of the month that has one.
+
+    A note that was written without a session counts for the patient's sessions on its clinical date.
+    """
     account = get_active_account()
     sessions = Session.objects.filter(
         start__gte=account.get_day_start(month_start),
         start__lt=account.get_day_start(month_start + relativedelta(months=1)),
     )
-    notes = ProgressNote.objects.filter(session=OuterRef("id")).order_by("-created_at")
-    id_pairs = sessions.values_list("id", Subquery(notes.values("id")[:1]))
+    note_ids = ProgressNote.objects.order_by("-created_at").values("id")
+    linked_note_ids = note_ids.filter(session=OuterRef("id"))
+    standalone_note_ids = note_ids.filter(
+        session=None, patient=OuterRef("patient"), clinical_date=OuterRef("date")
+    )
+    id_pairs = sessions.annotate(date=TruncDate("start", tzinfo=account.tzinfo)).values_list(
+        "id", Coalesce(Subquery(linked_note_ids[:1]), Subquery(standalone_note_ids[:1]))
+    )
     return [{"session": session_id, "note": note_id} for session_id, note_id in id_pairs if note_id]
 
 

@@ -190,3 +190,14 @@ def test_session_notes_cover_local_month(api_client, patient):
     response = api_client.get("/notes/by-session", {"year": 2027, "month": 1})
 
     assert response.json() == [{"session": str(last_session.id), "note": str(note.id)}]
+
+
+def test_standalone_note_counts_for_session_of_same_patient_and_date(api_client, patient):
+    session = SessionFactory(patient=patient, start=parse_local_time("2027-01-04 22:00"))
+    SessionFactory(patient=patient, start=parse_local_time("2027-01-03 22:00"))
+    SessionFactory(start=session.start)
+    note = ProgressNoteFactory(patient=patient, clinical_date=date(2027, 1, 4))
+
+    response = api_client.get("/notes/by-session", {"year": 2027, "month": 1})
+
+    assert response.json() == [{"session": str(session.id), "note": str(note.id)}]

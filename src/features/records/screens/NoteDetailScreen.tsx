@@ -44,7 +44,7 @@ function NoteHeading({ note }: { note: Note }): ReactNode {
   );
 }
 
-function NoteTexts({ note }: { note: Note }): ReactNode {
+function NoteBody({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation('records');
   const [view, setView] = useState<(typeof VIEWS)[number]>('note');
   const { transcript = '' } = note;
@@ -127,7 +127,7 @@ export function NoteDetailScreen({ route: { params } }: ScreenProps<'NoteDetail'
       <ScreenContent onRefresh={query.refetch}>
         <SyncBanner />
         <NoteHeading note={note} />
-        <NoteTexts note={note} />
+        <NoteBody note={note} />
         <NoteLinks note={note} />
       </ScreenContent>
       <ScreenFooter>
