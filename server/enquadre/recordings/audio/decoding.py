@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
+from itertools import chain
 
 import av
 from av.container import InputContainer
@@ -46,13 +47,21 @@ def _open_container(chunks: Iterable[bytes]) -> Iterator[InputContainer]:
         raise UndecodableAudioError(f"Audio must be in one of {ACCEPTED_FORMATS}: {error}") from error
 
 
+def _decode_packet(packet: "av.Packet[av.AudioStream]") -> list[av.AudioFrame]:
+    """Skip a damaged packet, which must not cost the rest of the session."""
+    try:
+        return packet.decode()
+    except av.FFmpegError:
+        return []
+
+
 def measure_duration(chunks: Iterable[bytes]) -> float:
     """Return the duration in seconds from packet timestamps: streamed files have none in their header."""
     duration_seconds = 0.0
     is_decodable = False
     with _open_container(chunks) as container:
-        for packet in container.demux(audio=0):
-            is_decodable = is_decodable or bool(packet.decode())
+        for packet in container.demux(container.streams.audio[0]):
+            is_decodable = is_decodable or bool(_decode_packet(packet))
             if packet.pts is not None:
                 duration_seconds = (packet.pts + (packet.duration or 0)) * float(packet.time_base)
     if not is_decodable:
@@ -65,7 +74,9 @@ def decode_audio(chunks: Iterable[bytes], *, max_seconds: int) -> Iterator[bytes
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
     remaining_byte_count = max_seconds * BYTES_PER_SECOND
     with _open_container(chunks) as container:
-        for source_frame in container.decode(audio=0):
+        for source_frame in chain.from_iterable(
+            map(_decode_packet, container.demux(container.streams.audio[0]))
+        ):
             for frame in resampler.resample(source_frame):
                 byte_count = min(frame.samples * BYTES_PER_SAMPLE, remaining_byte_count)
                 yield bytes(frame.planes[0])[:byte_count]

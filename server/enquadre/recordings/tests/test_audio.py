@@ -47,6 +47,12 @@ def test_truncated_file_is_decoded_up_to_its_end(speech_audio, missing_byte_coun
     assert measure_decoded_seconds(speech_audio[:-missing_byte_count]) == pytest.approx(10, abs=0.3)
 
 
+def test_audio_after_damaged_packet_is_decoded(speech_audio):
+    damaged_audio = speech_audio[:5000] + b"\x55" * 300 + speech_audio[5300:]
+
+    assert measure_decoded_seconds(damaged_audio) == pytest.approx(10, abs=0.5)
+
+
 def test_truncated_file_has_a_duration(speech_audio):
     assert measure_duration([speech_audio[:-100]]) == pytest.approx(10, abs=0.3)
 
