@@ -33,6 +33,8 @@ async function openAgendaWithSessions(page: Page, account: TestAccount, patientF
   const nextPatient = await account.createPatient({ name: 'Rafael Nogueira' });
   await account.createSession({ patient: patient.id, start: getInstantInHours(0) });
   await account.createSession({ patient: nextPatient.id, start: getInstantInHours(1) });
+  const isPortuguese = (await page.evaluate(() => navigator.language)) === 'pt-BR';
+  await account.callApi('PATCH', '/account', { language: isPortuguese ? 'pt-BR' : 'en' });
   await page.addInitScript(simulateVoiceLevels);
   await page.clock.install();
   await openApp(page, account);

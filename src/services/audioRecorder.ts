@@ -97,7 +97,11 @@ async function prepareCapture({ maxDurationMs, onFinish }: CaptureOptions): Prom
     },
     getStatus() {
       const { isRecording, durationMillis, metering = MIN_METERING } = recorder.getStatus();
-      return { isRecording, durationMs: durationMillis, decibels: metering > MIN_METERING ? metering : -Infinity };
+      return {
+        isRecording,
+        durationMs: durationMillis,
+        decibels: metering > MIN_METERING ? metering : -Infinity,
+      };
     },
   };
 }

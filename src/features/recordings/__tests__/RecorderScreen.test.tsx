@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/utils/instants';
-import { pressButton } from '@test/actions';
+import { pressButton, selectTab } from '@test/actions';
 import { buildPatient } from '@test/factories/patients';
 import { buildRecording, buildRecordingOverview } from '@test/factories/recordings';
 import { buildSession } from '@test/factories/sessions';
@@ -9,6 +9,7 @@ import { createErrorResponse } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
 
 import { acceptUpload } from './uploadServer';
+import { CHUNK_BYTE_COUNT } from '../local/LocalRecordingStore';
 
 const patients = [
   buildPatient({ recording_consent_date: '2027-03-30' }),
@@ -150,6 +151,28 @@ it('deletes the audio of a discarded recording', async () => {
   await pressButton('Discard');
 
   await waitFor(() => expect(files.size).toBe(0));
+});
+
+it('erases a recording in progress when the user signs out', async () => {
+  const { files } = await startRecording();
+  await pressButton('Keep recording and go back');
+  await selectTab('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Erase and sign out');
+
+  await waitFor(() => expect(files.size).toBe(0));
+});
+
+it('shows the progress of the upload', async () => {
+  const { microphone, upload } = await renderAgenda();
+  microphone.audio = Buffer.alloc(4 * CHUNK_BYTE_COUNT);
+  upload.beforePart.mockReturnValueOnce(undefined).mockReturnValue(new Promise(() => undefined));
+  await pressButton('Start recording');
+
+  await pressButton('Stop');
+
+  expect(await screen.findByText('25%')).toBeOnTheScreen();
 });
 
 it('sends the language that the user selected', async () => {

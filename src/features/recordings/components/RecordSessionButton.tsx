@@ -5,6 +5,7 @@ import type { Session } from '@/features/scheduling/queries';
 import { isSessionOpen } from '@/features/scheduling/sessionStatus';
 import { useAccountCalendar } from '@/sync/useAccount';
 
+import { isDiscarded, useSessionRecordings } from '../recordingList';
 import { useRecordingStart } from '../useRecordingStart';
 
 /** A session that was marked done as it began can still be recorded on its day. */
@@ -12,11 +13,14 @@ export function RecordSessionButton({ session }: { session: Session }): ReactNod
   const { label, openRecorder } = useRecordingStart(session);
   const { currentDate, toLocal } = useAccountCalendar();
   const isDoneToday = session.status === 'done' && toLocal(session.start).date === currentDate;
+  const isRecorded = useSessionRecordings(session.id).some(
+    (item) => item.state !== 'recording' && !isDiscarded(item),
+  );
   return (
     (isSessionOpen(session) || isDoneToday) && (
       <ActionButton
         icon="mic"
-        variant={isDoneToday ? 'secondary' : 'primary'}
+        variant={isDoneToday || isRecorded ? 'secondary' : 'primary'}
         label={label}
         onPress={openRecorder}
       />

@@ -6,7 +6,7 @@ import type { FileLocation } from '@/services/audioFiles';
 import { CIPHER_OVERHEAD_BYTE_COUNT } from '@/services/cipher';
 import type { Services } from '@/services/Services';
 import type { EncryptedStore } from '@/sync/EncryptedStore';
-import { appendRow, updateRow } from '@/utils/rows';
+import { appendRow, removeRow, updateRow } from '@/utils/rows';
 
 import { closeTimeline, type Timeline } from '../timeline';
 
@@ -75,7 +75,7 @@ export class LocalRecordingStore {
 
   async removeRecording({ id, plainFile }: LocalRecording): Promise<void> {
     this.state.setState(({ recordings }) => ({
-      recordings: recordings.filter((recording) => recording.id !== id),
+      recordings: removeRow(recordings, id),
     }));
     await this.lastEncryption;
     await this.services.audioFiles.deleteFile(plainFile);

@@ -8,6 +8,7 @@ import { commitOptimisticUpdate } from '@/sync/optimisticUpdates';
 import type { OutboxState } from '@/sync/Outbox';
 import { isRefusal } from '@/sync/outboxItems';
 import type { SyncClient } from '@/sync/SyncClient';
+import { removeRow } from '@/utils/rows';
 
 import type { LocalRecording, LocalRecordingStore } from './LocalRecordingStore';
 import { type Recording, recordingOverviewQuery, recordingQuery } from '../queries';
@@ -150,7 +151,7 @@ export class Uploader {
       this.client.queryClient,
       updateQuery(recordingOverviewQuery, (overview) => ({
         ...overview,
-        recordings: [status, ...overview.recordings.filter((other) => other.id !== id)],
+        recordings: [status, ...removeRow(overview.recordings, id)],
       })),
     );
     this.client.invalidateResources(['recordings']);

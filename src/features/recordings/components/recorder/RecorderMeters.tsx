@@ -10,21 +10,17 @@ import { FONT_FAMILY, SPACING } from '@/theme';
 import { formatTimer } from '../../durations';
 import { useRecorderState } from '../../local/useRecordingClient';
 
-/** The font's digits differ in width, so each has a fixed box that keeps the timer still. */
+/** The font's digits differ in width, so the seconds have a fixed box that keeps the timer still. */
 export function RecorderTimer(): ReactNode {
   const timer = useRecorderState((state) => formatTimer(state.durationMs));
   return (
     <Row accessible role="timer" aria-label={timer} justify="center">
-      {Array.from(timer, (character, index) => (
-        <Typography
-          key={index}
-          allowFontScaling={false}
-          isCentered
-          style={[styles.timer, character !== ':' && styles.digit]}
-        >
-          {character}
-        </Typography>
-      ))}
+      <Typography allowFontScaling={false} style={styles.timer}>
+        {timer.slice(0, -2)}
+      </Typography>
+      <Typography allowFontScaling={false} style={[styles.timer, styles.seconds]}>
+        {timer.slice(-2)}
+      </Typography>
     </Row>
   );
 }
@@ -42,7 +38,7 @@ export function LevelMeter(): ReactNode {
 
 const styles = StyleSheet.create({
   timer: { fontFamily: FONT_FAMILY.medium, fontSize: 68, lineHeight: 84 },
-  digit: { minWidth: 47 },
+  seconds: { minWidth: 96 },
   meter: { paddingHorizontal: SPACING.sm },
   pausedMeter: { opacity: 0.35 },
 });
