@@ -1,5 +1,5 @@
 import type { AudioFiles, FileLocation } from '@/services/audioFiles';
-import type { AudioRecorder, CaptureOptions } from '@/services/audioRecorder';
+import type { AudioRecorder, AudioCaptureOptions } from '@/services/audioRecorder';
 
 export class FakeAudioFiles implements AudioFiles {
   readonly files = new Map<string, { content: Buffer; modificationTime: number }>();
@@ -32,7 +32,7 @@ export class FakeAudioRecorder implements AudioRecorder {
   decibels = -20;
   hasPermission = true;
   state: 'idle' | 'paused' | 'recording' = 'idle';
-  options?: CaptureOptions;
+  options?: AudioCaptureOptions;
   readonly openSettings = jest.fn(async () => undefined);
   private durationMs = 0;
   private stateChangeTime = 0;
@@ -43,7 +43,7 @@ export class FakeAudioRecorder implements AudioRecorder {
     return this.hasPermission;
   }
 
-  async prepareCapture(options: CaptureOptions) {
+  async prepareCapture(options: AudioCaptureOptions) {
     const file: FileLocation = { directory: 'cache', path: 'capture.aac' };
     await this.audioFiles.appendBytes(file, this.audio);
     this.options = options;

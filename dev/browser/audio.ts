@@ -1,5 +1,5 @@
 import type { AudioFiles, FileLocation } from '@/services/audioFiles';
-import type { AudioCapture, AudioRecorder, CaptureOptions } from '@/services/audioRecorder';
+import type { AudioCapture, AudioRecorder, AudioCaptureOptions } from '@/services/audioRecorder';
 
 const WRITE_INTERVAL_MS = 1000;
 
@@ -36,7 +36,7 @@ function measureDecibels(analyser: AnalyserNode): number {
   return 20 * Math.log10(Math.max(...samples.map(Math.abs)));
 }
 
-async function prepareCapture({ maxDurationMs, onFinish }: CaptureOptions): Promise<AudioCapture> {
+async function prepareCapture({ maxDurationMs, onFinish }: AudioCaptureOptions): Promise<AudioCapture> {
   const stream = await navigator.mediaDevices.getUserMedia({
     audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
   });

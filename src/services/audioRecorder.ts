@@ -25,7 +25,7 @@ export type AudioCapture = {
   getStatus(): CaptureStatus;
 };
 
-export type CaptureOptions = {
+export type AudioCaptureOptions = {
   maxDurationMs: number;
   /** The system ended the capture: at `maxDurationMs`, from Android's notification, or on an error. */
   onFinish: () => void;
@@ -35,7 +35,7 @@ export type AudioRecorder = {
   /** Prompts if the system allows it, and returns whether the microphone may be used. */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
-  prepareCapture(options: CaptureOptions): Promise<AudioCapture>;
+  prepareCapture(options: AudioCaptureOptions): Promise<AudioCapture>;
 };
 
 const MIN_METERING = -160;
@@ -60,7 +60,7 @@ function buildRecordingOptions(): Partial<RecordingOptions> {
   };
 }
 
-async function prepareCapture({ maxDurationMs, onFinish }: CaptureOptions): Promise<AudioCapture> {
+async function prepareCapture({ maxDurationMs, onFinish }: AudioCaptureOptions): Promise<AudioCapture> {
   // Android reads `allowsBackgroundRecording` when the recorder is constructed.
   await setAudioModeAsync({
     allowsRecording: true,
