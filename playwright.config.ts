@@ -53,7 +53,7 @@ export default defineConfig({
       `${poetry} python manage.py prepare_database --reset &&`,
       'concurrently --kill-others --raw',
       `"${poetry} python manage.py runserver --noreload 127.0.0.1:${port}"`,
-      `"${poetry} celery --quiet --app config worker --queues short,long --concurrency 2"`,
+      `"${poetry} celery --quiet --app config worker --queues short,integrations,long --concurrency 2"`,
     ].join(' '),
     env: { DJANGO_SETTINGS_MODULE: 'dev.e2e.settings', PUBLIC_URL: baseURL },
     url: `${baseURL}/dev`,

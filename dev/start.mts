@@ -43,7 +43,7 @@ const { result } = concurrently(
     },
     {
       name: 'jobs',
-      command: `${POETRY} celery --quiet --app config worker --beat --queues short,long --concurrency 2`,
+      command: `${POETRY} celery --quiet --app config worker --beat --queues short,integrations,long --concurrency 2`,
     },
   ],
   { killOthersOn: ['failure', 'success'] },

@@ -14,6 +14,13 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_DEFAULT_QUEUE = "short"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
+# Slow tasks have their own queues: none delays a reminder, and no transcription delays an invoice.
+CELERY_TASK_ROUTES = {
+    "enquadre.account_data.tasks.*": {"queue": "long"},
+    "enquadre.calendar_sync.tasks.*": {"queue": "integrations"},
+    "enquadre.invoices.tasks.*": {"queue": "integrations"},
+    "enquadre.recordings.tasks.*": {"queue": "long"},
+}
 CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 

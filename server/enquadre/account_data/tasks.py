@@ -8,7 +8,7 @@ from enquadre.account_data.export.services import create_export, delete_exports
 from enquadre.account_data.models import AccountExport, ExportState
 from enquadre.account_data.purge import get_accounts_due_for_purge, purge_account
 from enquadre.core.account_scope import activate_account_scope
-from enquadre.core.jobs import LONG_QUEUE, enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, register_scan
 
 HEARTBEAT_TIMEOUT = timedelta(minutes=15)
 
@@ -19,7 +19,7 @@ def start_export() -> AccountExport:
     return export
 
 
-@shared_task(queue=LONG_QUEUE)
+@shared_task
 def build_export(export_id: UUID) -> None:
     if export := claim_export(export_id):
         with activate_account_scope(export.account):
@@ -45,7 +45,7 @@ def delete_expired_exports(*, current_time: datetime) -> None:
             delete_exports(AccountExport.objects.filter(id=export.id))
 
 
-@shared_task(queue=LONG_QUEUE)
+@shared_task
 def purge_due_account(account_id: UUID, current_time: datetime) -> None:
     if account := get_accounts_due_for_purge(current_time).filter(id=account_id).first():
         with activate_account_scope(account):

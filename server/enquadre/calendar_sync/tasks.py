@@ -10,10 +10,10 @@ from enquadre.calendar_sync.connections import revoke_calendar_grant
 from enquadre.calendar_sync.models import CalendarConnection, ConnectionStatus
 from enquadre.calendar_sync.sync import run_sync
 from enquadre.core.account_scope import activate_account_scope
-from enquadre.core.jobs import LONG_QUEUE, enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, register_scan
 
 
-@shared_task(queue=LONG_QUEUE)
+@shared_task
 def sync_due_calendar(connection_id: UUID, enqueued_at: datetime) -> None:
     connection = claim_connection(connection_id, current_time=max(enqueued_at, timezone.now()))
     if connection is not None:
@@ -27,7 +27,7 @@ def enqueue_calendar_syncs(*, current_time: datetime) -> None:
         enqueue_after_commit(sync_due_calendar, connection_id, current_time)
 
 
-@shared_task(queue=LONG_QUEUE)
+@shared_task
 def revoke_unused_grant(connection_id: UUID) -> None:
     for connection in _get_connections_with_unused_grant().filter(id=connection_id):
         with activate_account_scope(connection.account):

@@ -8,9 +8,6 @@ from celery import Task, current_app, shared_task
 from django.db import transaction
 from django.utils import timezone
 
-# For tasks that take more than a few seconds, so that they never delay a reminder.
-LONG_QUEUE = "long"
-
 
 class Scan(Protocol):
     __name__: str

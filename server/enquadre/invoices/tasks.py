@@ -4,13 +4,13 @@ from uuid import UUID
 from celery import shared_task
 
 from enquadre.core.account_scope import activate_account_scope
-from enquadre.core.jobs import LONG_QUEUE, enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, register_scan
 from enquadre.invoices.models import Invoice
 from enquadre.invoices.nfse.attempts import ClaimLostError, claim_invoice
 from enquadre.invoices.nfse.sending import send_request
 
 
-@shared_task(queue=LONG_QUEUE, throws=(ClaimLostError,))
+@shared_task(throws=(ClaimLostError,))
 def send_nfse_request(invoice_id: UUID, attempt_count: int) -> None:
     if invoice := claim_invoice(invoice_id, attempt_count=attempt_count):
         with activate_account_scope(invoice.account):

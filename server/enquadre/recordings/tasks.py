@@ -9,7 +9,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from enquadre.core.account_scope import activate_account_scope
-from enquadre.core.jobs import LONG_QUEUE, enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, register_scan
 from enquadre.recordings import outcomes
 from enquadre.recordings.claims import ClaimLostError, claim_recording, lock_claimed_recording, renew_claim
 from enquadre.recordings.models import Recording, RecordingState
@@ -28,7 +28,7 @@ def enqueue_recording(recording: Recording) -> None:
         enqueue_after_commit(process_recording, recording.id, recording.next_attempt_at)
 
 
-@shared_task(queue=LONG_QUEUE)
+@shared_task
 def process_recording(recording_id: UUID, enqueued_at: datetime) -> None:
     """Make one attempt at the recording's next step."""
     recording = _claim_due_recording(recording_id, current_time=max(enqueued_at, timezone.now()))

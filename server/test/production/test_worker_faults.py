@@ -87,17 +87,17 @@ def test_invoice_of_killed_worker_is_issued_once(deployment, account, sefin):
     is_worker_killed = threading.Event()
     sefin.response_hooks.append(lambda _: is_worker_killed.wait(timeout=90))
     deployment.variables |= sefin.environment_variables
-    deployment.start_processes("web", "long_jobs", "short_jobs")
+    deployment.start_processes("web", "integration_jobs", "short_jobs")
     with deployment.create_client(account) as web_client:
         web_client.post(
             "/invoices", json={"payment_ids": [str(payment.id)], "kinds": ["nfse"]}
         ).raise_for_status()
     wait_until(lambda: sefin.nfse_by_dps_id)
 
-    deployment.kill_processes("long_jobs")
+    deployment.kill_processes("integration_jobs")
     is_worker_killed.set()
     Invoice.objects.update(next_attempt_at=timezone.now())
-    deployment.start_processes("long_jobs")
+    deployment.start_processes("integration_jobs")
     deployment.enqueue_scans("enqueue_due_nfse_requests")
     wait_until(lambda: Invoice.objects.get().state == InvoiceState.ISSUED)
 
