@@ -34,17 +34,17 @@ export function AmountRow({
       {leading}
       <Touchable onPress={() => onPress()} style={styles.content}>
         <Row gap="sm" align="flex-start" justify="space-between">
-          <Typography variant="rowTitle" numberOfLines={2}>
+          <Typography variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Typography>
-          <Typography variant="rowTitle" style={styles.trailing}>
+          <Typography variant="rowTitle" style={styles.amount}>
             {formatCents(cents)}
           </Typography>
         </Row>
-        <Row gap="sm" align="flex-start" justify="space-between">
+        <Row wraps justify="space-between" style={styles.details}>
           <Typography variant="secondary">{subtitle}</Typography>
           {note && (
-            <Typography variant="secondary" color={note.tone} style={styles.trailing}>
+            <Typography variant="secondary" color={note.tone}>
               {note.text}
             </Typography>
           )}
@@ -67,5 +67,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.button,
     paddingVertical: SPACING.sm + 2,
   },
-  trailing: { flexShrink: 0, maxWidth: '65%', textAlign: 'right' },
+  title: { flex: 1, minWidth: 0 },
+  details: { columnGap: SPACING.sm },
+  amount: { flexShrink: 0, maxWidth: '65%', textAlign: 'right' },
 });
