@@ -29,7 +29,7 @@ test('invoice history', async ({ page, t, captureScreen, openSeededApp }) => {
   await openInvoices(page);
   await selectTab(page, t('invoices:list.tabs.documents'));
   await captureScreen('invoices-history');
-  await getButton(page, new RegExp(t('invoices:states.rejected_nfse'))).click();
+  await getButton(page, new RegExp(t('invoices:states.rejected.nfse'))).click();
   await captureScreen('invoices-rejected');
   await getButton(page, t('actions.back')).click();
   await getButton(page, new RegExp(t('invoices:numbered', { number: 2 }))).click();
