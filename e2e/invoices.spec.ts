@@ -30,7 +30,7 @@ test('a receipt goes from a missing CPF to a confirmed import', async ({ page, a
   await getButton(page, /CPF of Marina/).click();
   await getField(page, 'CPF').fill(PATIENT_CPF);
   await getButton(page, 'Save').click();
-  await getButton(page, 'Issue 1 document').click();
+  await getButton(page, 'Issue the receipt').click();
   await expect(getButton(page, /Marina.*waiting for import/)).toBeVisible();
 
   const csvPath = await waitForDownload(page, () => getButton(page, 'Share file').click());
@@ -54,7 +54,7 @@ test('an NFS-e goes from missing tax settings to its cancellation', async ({ pag
   await page.getByRole('searchbox', { name: 'City name' }).fill('niteroi');
   await getButton(page, /Niterói/).click();
   await getButton(page, 'Save').click();
-  await getButton(page, 'Issue 1 document').click();
+  await getButton(page, 'Issue the invoice').click();
   await getButton(page, /Invoice no. 1.*issued/).click();
 
   const accessKey = await getText(page, /^3303302\d{43}$/).innerText();
@@ -76,7 +76,7 @@ test('a payment with both documents leaves the list', async ({ page, request, ac
   await openInvoices(page, account);
   await reviewPayment(page, 'All');
 
-  await getButton(page, 'Issue 2 documents').click();
+  await getButton(page, 'Issue receipts and invoices').click();
   await getButton(page, 'Share file').waitFor();
   await getButton(page, 'Back').click();
   await selectTab(page, 'To issue');
@@ -90,7 +90,7 @@ test('a rejected NFS-e is issued after its CPF is corrected', async ({ page, req
   await account.callApi('PUT', '/tax-settings', { city_code: '3550308', regime: 'individual' });
   await openInvoices(page, account);
   await reviewPayment(page, 'No invoice');
-  await getButton(page, 'Issue 1 document').click();
+  await getButton(page, 'Issue the invoice').click();
   await expect(getButton(page, /Marina.*rejected/)).toBeVisible();
 
   await getButton(page, 'Back').click();

@@ -9645,23 +9645,23 @@ components:
           maxLength: 15
         national_service_code:
           type: string
-          pattern: ^([0-9]{6})?$
+          pattern: ^[0-9]{6}$
           maxLength: 6
         municipal_service_code:
           oneOf:
           - type: string
-            pattern: ^([0-9]{3})?$
+            pattern: ^[0-9]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
         nbs_code:
           type: string
-          pattern: ^([0-9]{9})?$
+          pattern: ^[0-9]{9}$
           maxLength: 9
         ibs_cbs_code:
           oneOf:
           - type: string
-            pattern: ^([0-9]{6})?$
+            pattern: ^[0-9]{6}$
             maxLength: 6
           - type: string
             maxLength: 0
@@ -9719,24 +9719,24 @@ components:
         national_service_code:
           type: string
           minLength: 1
-          pattern: ^([0-9]{6})?$
+          pattern: ^[0-9]{6}$
           maxLength: 6
         municipal_service_code:
           oneOf:
           - type: string
-            pattern: ^([0-9]{3})?$
+            pattern: ^[0-9]{3}$
             maxLength: 3
           - type: string
             maxLength: 0
         nbs_code:
           type: string
           minLength: 1
-          pattern: ^([0-9]{9})?$
+          pattern: ^[0-9]{9}$
           maxLength: 9
         ibs_cbs_code:
           oneOf:
           - type: string
-            pattern: ^([0-9]{6})?$
+            pattern: ^[0-9]{6}$
             maxLength: 6
           - type: string
             maxLength: 0

@@ -58,7 +58,7 @@ test('receipts of a new account', async ({ page, request, t, captureScreen }) =>
   await captureScreen('invoices-missing-cpf');
   await getButton(page, t('invoices:issue.skipPatient')).click();
   await page.getByRole('switch', { name: t('invoices:kinds.nfse') }).click();
-  await getButton(page, t('invoices:issue.submit', { count: 1 })).click();
+  await getButton(page, t('invoices:issue.submit.health_receipt', { count: 1 })).click();
   await getButton(page, t('invoices:file.share')).waitFor();
   await captureScreen('invoices-file');
   await getButton(page, t('invoices:file.share')).click();

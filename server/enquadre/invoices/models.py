@@ -13,7 +13,7 @@ MAX_DPS_SERIES = 49999
 
 
 def build_code_field(digit_count: int, *, default: str, blank: bool = False) -> "models.CharField[str, str]":
-    validator = RegexValidator(f"^([0-9]{{{digit_count}}})?$")
+    validator = RegexValidator(f"^[0-9]{{{digit_count}}}$")
     return models.CharField(max_length=digit_count, default=default, blank=blank, validators=[validator])
 
 

@@ -1,6 +1,8 @@
 """Which payments have an active document. A payment's flags also lock its amount and date."""
 
 from collections.abc import Iterable
+from functools import reduce
+from operator import or_
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet
@@ -23,10 +25,8 @@ UNCOVERED_CONDITIONS: dict[str, Q] = {
 
 def get_uncovered_payments(kinds: Iterable[str]) -> QuerySet[Payment]:
     """Return the received income that lacks an active document of any of `kinds`."""
-    return Payment.objects.filter(
-        Q(*(UNCOVERED_CONDITIONS[kind] for kind in kinds), _connector=Q.OR),
-        Exists(FinanceEntry.objects.filter(payment=OuterRef("pk"), type=EntryType.INCOME)),
-    )
+    payments = Payment.objects.filter(reduce(or_, (UNCOVERED_CONDITIONS[kind] for kind in kinds)))
+    return payments.filter(Exists(FinanceEntry.objects.filter(payment=OuterRef("pk"), type=EntryType.INCOME)))
 
 
 def lock_payments(payment_ids: Iterable[UUID]) -> list[UUID]:

@@ -1,5 +1,6 @@
-import { convertToCents, formatCents } from '@/utils/money';
+import { sumCents } from '@/features/finances/entries';
+import { formatCents } from '@/utils/money';
 
 export function formatTotalAmount(rows: { amount: string }[]): string {
-  return formatCents(rows.reduce((cents, row) => cents + convertToCents(row.amount), 0));
+  return formatCents(sumCents(rows));
 }

@@ -1,4 +1,5 @@
 import { readBody, type Schemas } from '@/api/client';
+import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import type { PaginatedQueryDefinition, QueryDefinition } from '@/sync/definitions';
 
 export type Invoice = Schemas['Invoice'];
@@ -8,7 +9,7 @@ export type ReceiptFile = Schemas['ReceiptFile'];
 export type TaxSettings = Schemas['TaxSettings'];
 
 /** The resources that issuing or cancelling a document changes. */
-export const INVOICE_RESOURCES = ['invoices', 'receipt-files', 'payments', 'finance-entries'];
+export const INVOICE_RESOURCES = ['invoices', 'receipt-files', ...FINANCE_RESOURCES];
 
 export const uncoveredPaymentsQuery: PaginatedQueryDefinition<
   Schemas['UncoveredPayment'],

@@ -62,7 +62,7 @@ it('previews the selected payment', async () => {
 
   await pressButton('Continue with 1 payment');
 
-  await screen.findByRole('button', { name: 'Issue 2 documents' });
+  await screen.findByRole('button', { name: 'Issue receipts and invoices' });
   expect(server.getBodies('POST /invoices/preview')).toEqual([{ payment_ids: ['payment-1'] }]);
 });
 

@@ -31,7 +31,7 @@ it('issues only the kinds that are switched on', async () => {
   const { server } = await renderReview();
   await setSwitch('Receita Saúde receipt', false);
 
-  await pressButton('Issue 1 document');
+  await pressButton('Issue the invoice');
 
   await waitFor(() =>
     expect(server.getBodies('POST /invoices')).toEqual([
@@ -43,7 +43,7 @@ it('issues only the kinds that are switched on', async () => {
 it('opens the import steps after issuing receipts', async () => {
   await renderReview();
 
-  await pressButton('Issue 2 documents');
+  await pressButton('Issue receipts and invoices');
 
   expect(await screen.findByText('Import it in e-CAC')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ it('opens the import steps after issuing receipts', async () => {
 it('blocks issuing while an item is missing', async () => {
   await renderReview(missingTaxSettings);
 
-  expect(await screen.findByRole('button', { name: 'Issue 2 documents' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Some details are missing' })).toBeDisabled();
 });
 
 it('ignores the missing items of a kind that is switched off', async () => {
@@ -59,7 +59,7 @@ it('ignores the missing items of a kind that is switched off', async () => {
 
   await setSwitch('Invoice (NFS-e)', false);
 
-  expect(await screen.findByRole('button', { name: 'Issue 1 document' })).toBeEnabled();
+  expect(await screen.findByRole('button', { name: 'Issue the receipt' })).toBeEnabled();
 });
 
 it('lists an item once when both kinds lack it', async () => {
@@ -101,7 +101,9 @@ it('checks again on returning from another screen', async () => {
 
   await pressButton('Close');
 
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Issue 2 documents' })).toBeEnabled());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Issue receipts and invoices' })).toBeEnabled(),
+  );
 });
 
 it('records documents issued elsewhere despite missing items', async () => {

@@ -6,7 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { createStyleHook, RADIUS } from '@/theme';
+import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
 import type { ReceiptFile } from '../queries';
 import type { ReceiptFileActions } from '../useReceiptFileActions';
@@ -67,5 +67,5 @@ export function ImportSteps({
 
 const useStyles = createStyleHook((palette) => ({
   number: { width: 24, height: 24, borderRadius: RADIUS.full, backgroundColor: palette.primary },
-  buttons: { columnGap: 6 },
+  buttons: { columnGap: SPACING.sm },
 }));

@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/features/finances/entryTexts';
 import { SPACING } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { InvoiceStateChip } from './InvoiceStateChip';
-import { formatTotalAmount } from '../amounts';
 import type { InvoiceSummary } from '../queries';
 import { useShortDateFormatter } from '../useShortDateFormatter';
 
@@ -25,7 +25,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactNode 
         <Row gap="md" align="flex-start" justify="space-between">
           <Typography variant="rowTitle">{invoice.payer_name || t('noPayer')}</Typography>
           <Typography variant="rowTitle" style={styles.amount}>
-            {formatTotalAmount([invoice])}
+            {formatAmount(invoice.amount)}
           </Typography>
         </Row>
         <Row wraps gap="xs" justify="space-between">

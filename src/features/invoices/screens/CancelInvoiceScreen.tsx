@@ -8,12 +8,12 @@ import { FormInput } from '@/components/forms/FormInput';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/features/finances/entryTexts';
 import type { ScreenProps } from '@/routes';
 import { useSyncClient } from '@/sync/SyncClient';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { joinDetails } from '@/utils/text';
 
-import { formatTotalAmount } from '../amounts';
 import { INVOICE_RESOURCES, invoiceQuery } from '../queries';
 
 type CancellationValues = Required<Schemas['InvoiceCancellationRequest']>;
@@ -47,7 +47,7 @@ export function CancelInvoiceScreen({ route }: ScreenProps<'CancelInvoice'>): Re
           {joinDetails(
             t('numbered', { number: invoice.number }),
             invoice.payer_name,
-            formatTotalAmount([invoice]),
+            formatAmount(invoice.amount),
           )}
         </Typography>
       )}

@@ -12,12 +12,12 @@ import { DetailList } from '@/components/ui/DetailList';
 import { DottedSeparator } from '@/components/ui/DottedSeparator';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/features/finances/entryTexts';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { formatCpf } from '@/utils/cpf';
 import { formatDate } from '@/utils/dateFormatting';
 
-import { formatTotalAmount } from '../amounts';
 import { InvoiceErrorCard } from '../components/detail/InvoiceErrorCard';
 import { InvoiceFooter } from '../components/detail/InvoiceFooter';
 import { NfseActions } from '../components/detail/NfseActions';
@@ -32,7 +32,7 @@ function SummaryCard({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Card>
       <Row wraps gap="sm" justify="space-between">
-        <Typography variant="title">{formatTotalAmount([invoice])}</Typography>
+        <Typography variant="title">{formatAmount(invoice.amount)}</Typography>
         <InvoiceStateChip invoice={invoice} />
       </Row>
       <DottedSeparator />

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/client';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/features/finances/entryTexts';
 import { joinDetails } from '@/utils/text';
 
 import { formatTotalAmount } from '../../amounts';
@@ -32,7 +33,7 @@ export function DraftList({ label, drafts }: DraftListProps): ReactNode {
               draft.patient_name !== draft.payer_name &&
               t('issue.forPatient', { name: draft.patient_name }),
           )}
-          trailing={<Typography variant="rowTitle">{formatTotalAmount([draft])}</Typography>}
+          trailing={<Typography variant="rowTitle">{formatAmount(draft.amount)}</Typography>}
         />
       ))}
       {hiddenDrafts.length > 0 && (

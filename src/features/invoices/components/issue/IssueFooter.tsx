@@ -52,10 +52,18 @@ export function IssueFooter({
     }
   }
 
+  function getSubmitLabel(): string {
+    if (hasMissingItems) {
+      return t('issue.submit.incomplete');
+    }
+    const selection = kinds.length > 1 ? 'both' : (kinds[0] ?? 'none');
+    return t(`issue.submit.${selection}`, { count: documentCount });
+  }
+
   return (
     <ScreenFooter>
       <ActionButton
-        label={t('issue.submit', { count: documentCount })}
+        label={getSubmitLabel()}
         isDisabled={documentCount === 0 || hasMissingItems}
         isBusy={issue.isRunning}
         onPress={() => issue.run({ isExternal: false })}

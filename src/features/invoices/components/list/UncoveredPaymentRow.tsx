@@ -7,11 +7,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/features/finances/entryTexts';
 import { usePatient } from '@/features/patients/queries';
 import { SPACING } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
-import { formatTotalAmount } from '../../amounts';
 import type { InvoiceKind } from '../../queries';
 import { useShortDateFormatter } from '../../useShortDateFormatter';
 
@@ -45,7 +45,7 @@ export function UncoveredPaymentRow({ payment, isSelected, onToggle }: Uncovered
               {payment.patient ? patient?.name : t('list.otherIncome')}
             </Typography>
             <Typography variant="rowTitle" style={styles.amount}>
-              {formatTotalAmount([payment])}
+              {formatAmount(payment.amount)}
             </Typography>
           </Row>
           <Row wraps justify="space-between" style={styles.details}>
