@@ -4,7 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppearanceProvider } from './components/AppearanceProvider';
-import { ErrorBoundary } from './components/ErrorBoundary';
+import { RenderErrorBoundary } from './components/RenderErrorBoundary';
 import { AuthenticatorProvider } from './features/accounts/AuthenticatorProvider';
 import { WRITE_DEFINITIONS } from './navigation/features';
 import { type Services, ServicesContext } from './services/Services';
@@ -16,9 +16,9 @@ export function AppProviders({ services, children }: { services: Services; child
         <KeyboardProvider>
           <ServicesContext value={services}>
             <AppearanceProvider>
-              <ErrorBoundary>
+              <RenderErrorBoundary>
                 <AuthenticatorProvider writeDefinitions={WRITE_DEFINITIONS}>{children}</AuthenticatorProvider>
-              </ErrorBoundary>
+              </RenderErrorBoundary>
             </AppearanceProvider>
           </ServicesContext>
         </KeyboardProvider>

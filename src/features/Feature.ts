@@ -11,6 +11,6 @@ type ScreenDefinition<Name extends keyof StackRoutes> = {
 
 /** What a feature adds to the signed-in stack and to the outbox. */
 export type Feature<Routes> = {
-  screens: { [Name in keyof Routes & keyof StackRoutes]?: ScreenDefinition<Name> };
+  screens: { [Name in keyof Routes & keyof StackRoutes]: ScreenDefinition<Name> };
   writes: WriteDefinition[];
 };

@@ -7,12 +7,12 @@ import { ActionButton } from './ui/ActionButton';
 import { EmptyState } from './ui/EmptyState';
 import { Column } from './ui/Stack';
 
-type ErrorBoundaryState = { hasError: boolean };
+type RenderErrorBoundaryState = { hasError: boolean };
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class RenderErrorBoundary extends Component<{ children: ReactNode }, RenderErrorBoundaryState> {
   override state = { hasError: false };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
+  static getDerivedStateFromError(): RenderErrorBoundaryState {
     return { hasError: true };
   }
 

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { pressButton } from '@test/actions';
 
-import { ErrorBoundary } from '../ErrorBoundary';
+import { RenderErrorBoundary } from '../RenderErrorBoundary';
 
 it('renders its children again on a retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -11,9 +11,9 @@ it('renders its children again on a retry', async () => {
     throw new Error('Render failed');
   });
   await render(
-    <ErrorBoundary>
+    <RenderErrorBoundary>
       <Content />
-    </ErrorBoundary>,
+    </RenderErrorBoundary>,
   );
 
   Content.mockImplementation(() => <Text>Agenda</Text>);
