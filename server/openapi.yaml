@@ -3795,13 +3795,22 @@ paths:
   /risk-flags/{id}:
     get:
       operationId: risk_flags_retrieve
-      description: Flags are available on every plan, so that a downgrade never hides
-        an open one.
+      description: The answers that raised the flag, in `language`. It holds no score.
       parameters:
       - in: path
         name: id
         schema:
           type: string
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - pt-BR
+          - en
+          type: string
+          x-spec-enum-id: 4d3f00420126cb6b
+          minLength: 1
         required: true
       tags:
       - risk-flags
@@ -8983,9 +8992,6 @@ components:
     RiskFlagDetail:
       type: object
       properties:
-        id:
-          type: string
-          format: uuid
         scale_name:
           type: string
         taken_at:
@@ -8996,7 +9002,6 @@ components:
           items:
             $ref: '#/components/schemas/RiskAnswer'
       required:
-      - id
       - risk_answers
       - scale_name
       - taken_at

@@ -10,7 +10,7 @@ from django.utils import timezone
 from enquadre.assessments.models import AssessmentSource
 from enquadre.assessments.results import record_result
 from enquadre.assessments.scales import Item, Scale, get_scale
-from enquadre.assessments.scoring import Answers, parse_answers
+from enquadre.assessments.scoring import Answers, find_risk_answers
 from enquadre.patient_links.models import LinkPurpose, PatientLink
 from enquadre.patient_links.views import PatientLinkView
 
@@ -38,7 +38,7 @@ class ScaleForm(forms.Form):
 
     @property
     def indicates_risk(self) -> bool:
-        return any(answer.indicates_risk for answer in parse_answers(self.scale, self.answers))
+        return bool(find_risk_answers(self.scale, self.answers))
 
 
 class ScaleLinkView(PatientLinkView):

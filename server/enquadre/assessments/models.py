@@ -48,10 +48,6 @@ class AssessmentResult(AccountOwnedModel):
     def answered_items(self) -> list[AnsweredItem]:
         return parse_answers(self.scale, self.answers)
 
-    @property
-    def risk_answers(self) -> list[AnsweredItem]:
-        return [answer for answer in self.answered_items if answer.indicates_risk]
-
 
 class RiskFlag(AccountOwnedModel):
     """Marks a result with an answer that indicates risk. It is open until it is acknowledged."""

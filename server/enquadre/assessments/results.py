@@ -7,7 +7,7 @@ from django.utils.translation import gettext as _
 
 from enquadre.assessments.models import AssessmentResult, AssessmentSource, RiskFlag
 from enquadre.assessments.scales import get_scale
-from enquadre.assessments.scoring import Answers, compute_score, parse_answers
+from enquadre.assessments.scoring import Answers, compute_score, find_risk_answers
 from enquadre.core.errors import ConflictError
 from enquadre.core.invalidation import broadcast_invalidation
 from enquadre.notifications.models import SubjectKind
@@ -26,17 +26,18 @@ def record_result(
     taken_at: datetime,
 ) -> AssessmentResult:
     """Score and store `answers`. One answer that indicates risk raises a flag, whatever the score."""
+    scale = get_scale(scale_id)
     result = AssessmentResult.objects.create(
         id=result_id,
         patient=patient,
         scale_id=scale_id,
         answers=answers,
-        score=compute_score(parse_answers(get_scale(scale_id), answers)),
+        score=compute_score(scale, answers),
         source=source,
         # A device's clock can be ahead of the server's.
         taken_at=min(taken_at, timezone.now()),
     )
-    if result.risk_answers:
+    if find_risk_answers(scale, answers):
         # Sharing the result's id lets an offline device show and acknowledge the flag before it syncs.
         RiskFlag.objects.create(id=result.id, result=result)
         broadcast_invalidation("risk-flags")

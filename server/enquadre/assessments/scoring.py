@@ -26,8 +26,12 @@ def parse_answers(scale: Scale, answers: Answers) -> list[AnsweredItem]:
     return [_parse_answer(item, answers) for item in scale.items if item.is_scored or item.id in answers]
 
 
-def compute_score(answered_items: list[AnsweredItem]) -> int:
-    return sum(answer.option.value for answer in answered_items if answer.item.is_scored)
+def compute_score(scale: Scale, answers: Answers) -> int:
+    return sum(answer.option.value for answer in parse_answers(scale, answers) if answer.item.is_scored)
+
+
+def find_risk_answers(scale: Scale, answers: Answers) -> list[AnsweredItem]:
+    return [answer for answer in parse_answers(scale, answers) if answer.indicates_risk]
 
 
 def _parse_answer(item: Item, answers: Answers) -> AnsweredItem:

@@ -13,6 +13,7 @@ from enquadre.assessments.invitations import create_invitation, delete_invitatio
 from enquadre.assessments.models import AssessmentInvitation, AssessmentResult, AssessmentSource, RiskFlag
 from enquadre.assessments.results import acknowledge_risk_flag, delete_result, record_result
 from enquadre.assessments.scales import load_scales
+from enquadre.assessments.scoring import find_risk_answers
 from enquadre.assessments.serializers.invitations import AssessmentInvitationSerializer
 from enquadre.assessments.serializers.results import (
     AssessmentResultSerializer,
@@ -22,7 +23,7 @@ from enquadre.assessments.serializers.results import (
     RiskFlagDetailSerializer,
     RiskFlagSerializer,
 )
-from enquadre.assessments.serializers.scales import ScaleQuerySerializer, ScaleSerializer
+from enquadre.assessments.serializers.scales import LanguageQuerySerializer, ScaleSerializer
 from enquadre.core.pagination import NewestFirstPagination
 from enquadre.core.serializers import parse_input
 from enquadre.core.views import (
@@ -41,10 +42,10 @@ def serialize_scales(language: str) -> list[Any]:
 class ScaleListView(AccountScopedView):
     permission_classes = [HasPerformancePlan]
 
-    @extend_schema(parameters=[ScaleQuerySerializer], responses=ScaleSerializer(many=True))
+    @extend_schema(parameters=[LanguageQuerySerializer], responses=ScaleSerializer(many=True))
     def get(self, request: Request) -> Response:
         """Every scale, with its texts in `language`."""
-        return Response(serialize_scales(**parse_input(ScaleQuerySerializer, request.query_params)))
+        return Response(serialize_scales(**parse_input(LanguageQuerySerializer, request.query_params)))
 
 
 class AssessmentInvitationViewSet(
@@ -116,7 +117,7 @@ class AssessmentResultViewSet(
         delete_result(row)
 
 
-class RiskFlagViewSet(mixins.RetrieveModelMixin, AccountScopedViewSet[RiskFlag]):
+class RiskFlagViewSet(AccountScopedViewSet[RiskFlag]):
     """Flags are available on every plan, so that a downgrade never hides an open one."""
 
     queryset = RiskFlag.objects.select_related("result")
@@ -128,6 +129,19 @@ class RiskFlagViewSet(mixins.RetrieveModelMixin, AccountScopedViewSet[RiskFlag])
         """The open flags of all patients, oldest first."""
         flags = self.get_queryset().filter(acknowledged_at=None).only("result__patient_id")
         return Response(RiskFlagSerializer(flags.order_by("created_at"), many=True).data)
+
+    @extend_schema(parameters=[LanguageQuerySerializer])
+    def retrieve(self, request: Request, pk: str) -> Response:
+        """The answers that raised the flag, in `language`. It holds no score."""
+        result = self.get_object().result
+        language = parse_input(LanguageQuerySerializer, request.query_params)["language"]
+        scale = load_scales(language)[result.scale_id]
+        detail = {
+            "scale_name": scale.short_name,
+            "taken_at": result.taken_at,
+            "risk_answers": find_risk_answers(scale, result.answers),
+        }
+        return Response(RiskFlagDetailSerializer(detail).data)
 
     @extend_schema(request=None, responses={204: None})
     @action(detail=True, methods=["post"], url_path="acknowledge")

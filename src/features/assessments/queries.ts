@@ -56,10 +56,14 @@ export const openRiskFlagsQuery: QueryDefinition<RiskFlag[]> = {
   fetchData: (api) => readBody(api.GET('/risk-flags')),
 };
 
-export const riskFlagDetailQuery: QueryDefinition<Schemas['RiskFlagDetail'], string> = {
+export const riskFlagDetailQuery: QueryDefinition<
+  Schemas['RiskFlagDetail'],
+  { id: string; language: Language }
+> = {
   resource: 'risk-flags',
   name: 'detail',
-  fetchData: (api, id) => readBody(api.GET('/risk-flags/{id}', { params: { path: { id } } })),
+  fetchData: (api, { id, language }) =>
+    readBody(api.GET('/risk-flags/{id}', { params: { path: { id }, query: { language } } })),
 };
 
 export function useScales(): QueryResult<Scale[]> {

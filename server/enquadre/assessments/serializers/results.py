@@ -85,11 +85,7 @@ class RiskAnswerSerializer(serializers.Serializer[AnsweredItem]):
     option_text = serializers.CharField(source="option.label")
 
 
-class RiskFlagDetailSerializer(serializers.ModelSerializer[RiskFlag]):
-    scale_name = serializers.CharField(source="result.scale.short_name")
-    taken_at = serializers.DateTimeField(source="result.taken_at")
-    risk_answers = RiskAnswerSerializer(source="result.risk_answers", many=True)
-
-    class Meta:
-        model = RiskFlag
-        fields = ["id", "scale_name", "taken_at", "risk_answers"]
+class RiskFlagDetailSerializer(serializers.Serializer[Any]):
+    scale_name = serializers.CharField()
+    taken_at = serializers.DateTimeField()
+    risk_answers = RiskAnswerSerializer(many=True)

@@ -23,7 +23,7 @@ class ScaleIdField(serializers.CharField):
         return scale_id
 
 
-class ScaleQuerySerializer(serializers.Serializer[Any]):
+class LanguageQuerySerializer(serializers.Serializer[Any]):
     language = serializers.ChoiceField(Account.Language.choices)
 
 

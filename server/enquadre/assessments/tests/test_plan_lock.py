@@ -48,7 +48,7 @@ def test_result_survives_downgrade(api_client, post_result, set_plan):
     ("method", "path", "expected_status"),
     [
         ("GET", "/risk-flags", 200),
-        ("GET", "/risk-flags/{flag.id}", 200),
+        ("GET", "/risk-flags/{flag.id}?language=en", 200),
         ("POST", "/risk-flags/{flag.id}/acknowledge", 204),
     ],
 )

@@ -58,12 +58,12 @@ def test_later_result_without_risk_leaves_flag_open(api_client, post_result):
 
 
 def test_detail_holds_only_the_answer_that_indicates_risk(api_client):
-    detail = api_client.get(f"/risk-flags/{RiskFlagFactory().id}").json()
+    detail = api_client.get(f"/risk-flags/{RiskFlagFactory().id}?language=en").json()
 
     assert detail["risk_answers"] == [
         {
-            "item_text": "Pensar em se ferir de alguma maneira ou que seria melhor estar morto/a",
-            "option_text": "Vários dias",
+            "item_text": "Thoughts that you would be better off dead or of hurting yourself in some way",
+            "option_text": "Several days",
         }
     ]
 

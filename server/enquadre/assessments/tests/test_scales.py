@@ -5,7 +5,7 @@ import pytest
 
 from enquadre.accounts.models import Account
 from enquadre.assessments.scales import load_scales, read_scale
-from enquadre.assessments.scoring import compute_score, parse_answers
+from enquadre.assessments.scoring import compute_score
 from enquadre.assessments.serializers.results import ITEM_ID_PATTERN
 
 every_scale = pytest.mark.parametrize(
@@ -90,4 +90,4 @@ def test_definition_file_alone_makes_a_scorable_scale(tmp_path):
     path = tmp_path / "sleep2.json"
     path.write_text(json.dumps(definition))
 
-    assert compute_score(parse_answers(read_scale(path, "en"), {"1": 2, "2": 2})) == 4
+    assert compute_score(read_scale(path, "en"), {"1": 2, "2": 2}) == 4

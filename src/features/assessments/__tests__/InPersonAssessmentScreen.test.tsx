@@ -124,6 +124,14 @@ describe('leaving', () => {
     expect(authenticate).toHaveBeenCalledTimes(1);
   });
 
+  it('disables the swipe back gesture', async () => {
+    await startQuestionnaire();
+
+    const nativeScreens = screen.container.queryAll((element) => element.type === 'RNSScreen');
+
+    expect(nativeScreens.at(-1)).toHaveProp('gestureEnabled', false);
+  });
+
   it('asks for the owner when the app lock is off', async () => {
     await startQuestionnaire();
 

@@ -11,7 +11,6 @@ const BANNER_TEXT = 'An answer indicates risk';
 const handlers = {
   'GET /risk-flags': [{ id: 'flag-1', patient: 'patient-1' }],
   'GET /risk-flags/flag-1': {
-    id: 'flag-1',
     scale_name: 'PHQ-9',
     taken_at: '2027-04-19T13:00:00Z',
     risk_answers: [{ item_text: 'Thoughts that you would be better off dead', option_text: 'Several days' }],

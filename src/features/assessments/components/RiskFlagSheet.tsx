@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Typography } from '@/components/ui/Typography';
 import type { Patient } from '@/features/patients/queries';
+import { useCurrentLanguage } from '@/i18n';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { getFirstName, joinDetails } from '@/utils/text';
@@ -25,7 +26,8 @@ type RiskFlagSheetProps = {
 function RiskAnswerCards({ flagId }: { flagId: string }): ReactNode {
   const { t } = useTranslation('assessments');
   const { formatInstant } = useAccountCalendar();
-  const { data: flag, error } = useServerQuery(riskFlagDetailQuery, flagId);
+  const language = useCurrentLanguage();
+  const { data: flag, error } = useServerQuery(riskFlagDetailQuery, { id: flagId, language });
   if (!flag) {
     return error ? (
       <Banner tone="danger" icon="flag" message={t('risk.detailUnavailable')} />

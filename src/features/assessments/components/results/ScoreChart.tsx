@@ -16,7 +16,8 @@ import type { AssessmentScore, Scale } from '../../queries';
 const MAX_FONT_SCALE = 1.4;
 // A screen reader hears the first result and this many of the latest.
 const DESCRIBED_LATEST_POINT_COUNT = 4;
-const MAX_BAND_OPACITY = 0.24;
+// A stronger fill would take the bands' names below a contrast of 4.5 in the dark theme.
+const MAX_BAND_OPACITY = 0.23;
 const BAND_GAP = 2;
 
 type ScoreChartProps = { scale: Scale; results: AssessmentScore[]; highlightedId: string };
