@@ -33,7 +33,7 @@ class SefinGateway:
 
     def find_nfse(self, dps_id: str, identity: SigningIdentity) -> str | None:
         with _open_client(identity) as client:
-            # The restricted environment refuses the DPS prefix; production is documented to take it.
+            # The restricted environment refuses the DPS prefix. Which form production takes is unverified.
             response = client.get(f"/dps/{dps_id.removeprefix('DPS')}")
             if response.status_code == HTTPStatus.BAD_REQUEST:
                 response = client.get(f"/dps/{dps_id}")

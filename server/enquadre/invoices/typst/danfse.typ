@@ -80,7 +80,7 @@
   render-qr-code(26mm),
 )
 
-#block(stroke: 1pt, width: 100%, {
+#block(stroke: 1pt, outset: 0.5pt, width: 100%, {
   block(inset: 10pt, spacing: 0pt, header)
   render-section(
     "Identificação",
