@@ -4,10 +4,11 @@ import type { ComponentType, ReactNode } from 'react';
 import { FEATURES } from './features';
 import { TabNavigator } from './TabNavigator';
 
-type ScreensByName = Record<string, { component: ComponentType; isForm?: boolean }>;
+/** `Feature` has already checked each component against its route. */
+type AnyScreen = { component: object; isForm?: boolean };
 
 const Stack = createNativeStackNavigator();
-const SCREENS = FEATURES.flatMap((feature) => Object.entries(feature.screens as ScreensByName));
+const SCREENS = FEATURES.flatMap((feature) => Object.entries<AnyScreen>(feature.screens));
 
 export function SignedInNavigator(): ReactNode {
   return (
@@ -18,7 +19,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen
           key={name}
           name={name}
-          component={component}
+          component={component as ComponentType}
           options={{ animation: isForm ? 'slide_from_bottom' : 'default' }}
         />
       ))}
