@@ -1,9 +1,9 @@
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
-from stdnum.br import cpf
 
 from dev.nfse.gateway import UNREGISTERED_CPF
 from dev.nfse.models import SimulatedNfse
+from enquadre.core.formatting import format_cpf
 from enquadre.invoices.nfse.xml import find_text, parse_xml
 
 MAX_INVOICE_COUNT = 50
@@ -23,6 +23,6 @@ def show_invoices(request: HttpRequest) -> HttpResponse:
     invoices = SimulatedNfse.unscoped.order_by("-created_at")[:MAX_INVOICE_COUNT]
     context = {
         "invoices": [describe_invoice(invoice) for invoice in invoices],
-        "unregistered_cpf": cpf.format(UNREGISTERED_CPF),
+        "unregistered_cpf": format_cpf(UNREGISTERED_CPF),
     }
     return render(request, "nfse/invoices.html", context)

@@ -7,7 +7,8 @@ from django.utils import timezone
 from dev.certificates import install_test_certificate
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import get_active_account
-from enquadre.documents.models import Document, EmailState, LinkEmail, PracticeAddress, Template
+from enquadre.core.models import EmailState, OutgoingEmail
+from enquadre.documents.models import Document, PracticeAddress, Template
 from enquadre.documents.prefill import prefill_template, suggest_inputs
 from enquadre.documents.signing import decline_document, send_document, sign_document
 from enquadre.patients.models import Patient
@@ -40,7 +41,7 @@ def seed_documents() -> None:
             purpose="pedido de reembolso ao plano de saúde",
         )
         send_and_sign(declaration)
-    LinkEmail.objects.update(state=EmailState.SENT, body_with_token="")
+    OutgoingEmail.objects.update(state=EmailState.SENT, body="")
 
     # This link reaches /dev/whatsapp and /dev/mail, where it can be opened.
     send_document(create_draft("Rafael Nogueira", Template.CONTRACT), sends_on_whatsapp=True)

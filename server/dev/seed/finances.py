@@ -6,7 +6,8 @@ from decimal import Decimal
 from dateutil.relativedelta import relativedelta
 
 from enquadre.core.account_scope import get_active_account
-from enquadre.finances.choices import Category, DeliveryOutcome, EntryType, PaymentMethod, PixKeyType
+from enquadre.core.mail import DeliveryOutcome
+from enquadre.finances.choices import Category, EntryType, PaymentMethod, PixKeyType
 from enquadre.finances.models import FinanceEntry, FinanceSettings, PackageUse, Payment, ReportDelivery
 from enquadre.finances.packages import create_package
 from enquadre.finances.payments import create_payment
@@ -63,7 +64,7 @@ def seed_finances() -> None:
 
 
 def get_local_date(session: Session) -> date:
-    return get_active_account().convert_to_local_time(session.start).date()
+    return get_active_account().convert_to_local_date(session.start)
 
 
 def seed_package(patient: Patient) -> None:

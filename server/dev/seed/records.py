@@ -40,7 +40,7 @@ def build_notes(patient: Patient) -> list[ProgressNote]:
         note = ProgressNote(
             patient=patient,
             session=session,
-            clinical_date=account.convert_to_local_time(session.start).date(),
+            clinical_date=account.convert_to_local_date(session.start),
             is_closing=is_closing,
             created_at=session.end,
             updated_at=session.end,

@@ -73,6 +73,6 @@ def resolve_sessions_before(instant: datetime) -> None:
         )
         session.status = SessionStatus.CONFIRMED if index < UNRESOLVED_SESSION_COUNT else final_status
         session.previous_status = SessionStatus.CONFIRMED
-        if is_holiday(get_active_account().convert_to_local_time(session.start).date()):
+        if is_holiday(get_active_account().convert_to_local_date(session.start)):
             session.status = SessionStatus.CANCELLED
     Session.objects.bulk_update(sessions, ["status", "previous_status"])

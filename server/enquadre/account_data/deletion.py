@@ -11,8 +11,10 @@ from django.utils.translation import gettext as _
 from enquadre.accounts.emails import queue_owner_email
 from enquadre.accounts.models import DELETION_GRACE_PERIOD, Account
 from enquadre.core.account_scope import get_active_account
-from enquadre.core.formatting import format_local_time, format_long_date
+from enquadre.core.formatting import format_instant
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.core.mail_queue import delete_unsent_emails
+from enquadre.core.models import OutgoingEmail
 from enquadre.messaging.models import MessageState, OutgoingMessage
 from enquadre.messaging.services import delete_unsent_message
 
@@ -29,6 +31,7 @@ def request_deletion() -> None:
     for message in OutgoingMessage.objects.filter(state=MessageState.PENDING):
         delete_unsent_message(message.id)
         broadcast_invalidation(*message.resources)
+    delete_unsent_emails(OutgoingEmail.objects.exclude(patient_id=None))
     _queue_deletion_email(purge_at=account.deletion_requested_at + DELETION_GRACE_PERIOD)
     broadcast_invalidation("account")
 
@@ -40,20 +43,12 @@ def cancel_deletion() -> None:
     broadcast_invalidation("account")
 
 
-def format_deadline(instant: datetime) -> str:
-    local_date = get_active_account().convert_to_local_time(instant).date()
-    return _("%(date)s, at %(time)s") % {
-        "date": format_long_date(local_date),
-        "time": format_local_time(instant),
-    }
-
-
 def _queue_deletion_email(*, purge_at: datetime) -> None:
     queue_owner_email(
         subject=_("Enquadre: your account will be deleted"),
         paragraphs=[
             _("Your account and all its data will be erased for good on %(deadline)s.")
-            % {"deadline": format_deadline(purge_at)},
+            % {"deadline": format_instant(purge_at)},
             _("Reminders, patient links and calendar sync have stopped."),
             _("Until then, you can export your records or cancel the deletion, in the app or on this page:"),
             settings.PUBLIC_URL + reverse("my-data"),

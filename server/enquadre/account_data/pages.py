@@ -13,7 +13,7 @@ from django.utils.translation import gettext as _
 from django.views import View
 from rest_framework.exceptions import Throttled
 
-from enquadre.account_data.deletion import cancel_deletion, format_deadline, request_deletion
+from enquadre.account_data.deletion import cancel_deletion, request_deletion
 from enquadre.account_data.export.download_links import build_download_url, find_linked_export
 from enquadre.account_data.export.services import find_current_export
 from enquadre.account_data.forms import PasswordConfirmationForm
@@ -24,6 +24,7 @@ from enquadre.accounts.page_language import BrowserLanguageMixin
 from enquadre.core.account_scope import activate_account_scope, get_active_account
 from enquadre.core.encrypted_files import read_encrypted_file
 from enquadre.core.errors import ConflictError
+from enquadre.core.formatting import format_instant
 
 
 class SignInPage(BrowserLanguageMixin, LoginView):
@@ -46,8 +47,8 @@ class OverviewPage(SignedInPage):
         purge_at = get_active_account().purge_at
         context = {
             "export": export,
-            "export_deadline": export and export.expires_at and format_deadline(export.expires_at),
-            "purge_deadline": purge_at and format_deadline(purge_at),
+            "export_deadline": export and export.expires_at and format_instant(export.expires_at),
+            "purge_deadline": purge_at and format_instant(purge_at),
         }
         return render(request, "account_data/overview.html", context)
 
@@ -94,7 +95,7 @@ class ExportFileView(BrowserLanguageMixin):
         export = find_linked_export(token)
         if export is None or export.file is None:
             return render(request, "account_data/link_expired.html", status=HTTPStatus.GONE)
-        export_date = export.account.convert_to_local_time(export.created_at).date()
+        export_date = export.account.convert_to_local_date(export.created_at)
         headers = {
             "Content-Disposition": f'attachment; filename="enquadre-{export_date}.zip"',
             "Content-Length": str(export.file.byte_count),

@@ -1,10 +1,7 @@
 from django.utils.translation import gettext as _
 
-from enquadre.accounts.models import PendingEmail
-from enquadre.accounts.tasks import send_pending_email
 from enquadre.core.account_scope import get_active_account
-from enquadre.core.jobs import enqueue_after_commit
-from enquadre.core.mail import is_mail_available
+from enquadre.core.mail_queue import queue_email
 
 
 def build_email_body(paragraphs: list[str]) -> str:
@@ -12,7 +9,6 @@ def build_email_body(paragraphs: list[str]) -> str:
 
 
 def queue_owner_email(*, subject: str, paragraphs: list[str]) -> None:
-    """Store an e-mail to the active account's owner, for a worker to send after commit."""
-    if is_mail_available():
-        email = PendingEmail.objects.create(subject=subject, body=build_email_body(paragraphs))
-        enqueue_after_commit(send_pending_email, email.id)
+    queue_email(
+        recipient=get_active_account().owner_email, subject=subject, body=build_email_body(paragraphs)
+    )

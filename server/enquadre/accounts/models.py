@@ -10,7 +10,6 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from enquadre.core.encryption import EncryptedTextField
-from enquadre.core.models import AccountOwnedModel
 
 DELETION_GRACE_PERIOD = timedelta(days=14)
 MAX_PASSWORD_LENGTH = 256
@@ -88,8 +87,11 @@ class Account(AbstractBaseUser):
     def convert_to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(self.tzinfo)
 
+    def convert_to_local_date(self, instant: datetime) -> date:
+        return self.convert_to_local_time(instant).date()
+
     def get_current_date(self) -> date:
-        return self.convert_to_local_time(timezone.now()).date()
+        return self.convert_to_local_date(timezone.now())
 
     def get_day_start(self, day: date) -> datetime:
         return datetime.combine(day, time.min, self.tzinfo)
@@ -108,11 +110,3 @@ class DeviceToken(models.Model):
     user = models.ForeignKey(Account, on_delete=models.CASCADE, related_name="device_tokens")
     created_at = models.DateTimeField(default=timezone.now)
     last_used_at = models.DateTimeField(default=timezone.now)
-
-
-class PendingEmail(AccountOwnedModel):
-    """An e-mail to the account's owner. The row is deleted once the mail server has accepted it."""
-
-    subject = models.TextField()
-    # It can hold a password reset link.
-    body = EncryptedTextField()

@@ -18,14 +18,13 @@ from enquadre.assessments.serializers.invitations import AssessmentInvitationSer
 from enquadre.assessments.serializers.results import (
     AssessmentResultSerializer,
     AssessmentScoreSerializer,
-    PatientQuerySerializer,
     ResultQuerySerializer,
     RiskFlagDetailSerializer,
     RiskFlagSerializer,
 )
 from enquadre.assessments.serializers.scales import LanguageQuerySerializer, ScaleSerializer
 from enquadre.core.pagination import NewestFirstPagination
-from enquadre.core.serializers import parse_input
+from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import (
     AccountScopedView,
     AccountScopedViewSet,

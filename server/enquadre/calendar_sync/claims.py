@@ -11,6 +11,7 @@ from django.utils import timezone
 from enquadre.accounts.models import Account
 from enquadre.accounts.subscriptions import is_account_operating
 from enquadre.calendar_sync.models import CalendarConnection, ConnectionStatus
+from enquadre.core.jobs import lock_available_rows
 from enquadre.scheduling.models import Session
 
 CLAIM_TIMEOUT = timedelta(minutes=5)
@@ -38,10 +39,7 @@ def get_due_connections(current_time: datetime) -> QuerySet[CalendarConnection]:
 
 def claim_connection(connection_id: UUID, *, current_time: datetime) -> CalendarConnection | None:
     with transaction.atomic():
-        due_connections = get_due_connections(current_time).select_related("account")
-        connection = (
-            due_connections.select_for_update(skip_locked=True, of=("self",)).filter(id=connection_id).first()
-        )
+        connection = lock_available_rows(get_due_connections(current_time).filter(id=connection_id)).first()
         if connection is not None:
             connection.claim_id = uuid.uuid4()
             connection.claim_expires_at = timezone.now() + CLAIM_TIMEOUT

@@ -2,11 +2,14 @@
 
 from collections.abc import Callable
 from datetime import datetime, timedelta
-from typing import Any, Protocol
+from typing import Any, Protocol, TypeVar
 
 from celery import Task, current_app, shared_task
 from django.db import transaction
+from django.db.models import Model, QuerySet
 from django.utils import timezone
+
+ModelT = TypeVar("ModelT", bound=Model)
 
 
 class Scan(Protocol):
@@ -40,3 +43,8 @@ def register_scan(*, interval: timedelta) -> Callable[[Scan], Scan]:
 def enqueue_after_commit(task: "Task[..., Any]", *arguments: Any) -> None:
     """Enqueue `task` once the transaction commits. A broker failure is only logged; a scan must cover it."""
     transaction.on_commit(lambda: task.delay(*arguments), robust=True)
+
+
+def lock_available_rows(rows: QuerySet[ModelT]) -> QuerySet[ModelT]:
+    """Lock those of `rows` that no other worker holds, and load their accounts without locking them."""
+    return rows.select_related("account").select_for_update(skip_locked=True, no_key=True, of=("self",))

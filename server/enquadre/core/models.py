@@ -57,6 +57,29 @@ class EncryptedFile(AccountOwnedModel):
         return f"{self.account_id}/{self.id}"
 
 
+class EmailState(models.TextChoices):
+    PENDING = "pending"
+    SENT = "sent"
+    FAILED = "failed"
+
+
+class OutgoingEmail(AccountOwnedModel):
+    recipient = models.EmailField()
+    subject = models.TextField()
+    # It can hold a link's token, so it is erased when the e-mail leaves the pending state.
+    body = EncryptedTextField(blank=True)
+    state = models.CharField(max_length=8, choices=EmailState, default=EmailState.PENDING)
+    # Erasing this patient erases the e-mail.
+    patient_id = models.UUIDField(null=True)
+    # Invalidated when `state` changes.
+    resources = models.JSONField(default=list)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["id"], condition=models.Q(state=EmailState.PENDING), name="email_pending")
+        ]
+
+
 class RateLimitCounter(models.Model):
     key_digest = models.CharField(primary_key=True, max_length=64)
     attempt_count = models.PositiveIntegerField(default=0)

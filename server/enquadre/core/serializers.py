@@ -31,6 +31,10 @@ class AccountOwnedSerializer(serializers.ModelSerializer[OwnedModelT]):
         return values
 
 
+class PatientQuerySerializer(serializers.Serializer[Any]):
+    patient = serializers.UUIDField()
+
+
 class PhoneField(serializers.CharField):
     """Accepts a number as typed in Brazil, or a foreign one with its country code, and returns E.164."""
 

@@ -7,6 +7,7 @@ from decimal import Decimal
 from io import StringIO
 
 from enquadre.core.account_scope import get_active_account
+from enquadre.core.formatting import format_numeric_date
 
 Cell = str | int | Decimal | date | datetime | None
 
@@ -32,7 +33,7 @@ def _format_cell(cell: Cell) -> str:
         case datetime():
             return f"{get_active_account().convert_to_local_time(cell):%d/%m/%Y %H:%M}"
         case date():
-            return f"{cell:%d/%m/%Y}"
+            return format_numeric_date(cell)
         case str() if cell.lstrip().startswith(FORMULA_PREFIXES):
             # The apostrophe keeps a spreadsheet from evaluating the text as a formula.
             return f"'{cell}"

@@ -21,7 +21,7 @@ def get_attended_sessions(patient: Patient) -> QuerySet[Session]:
 
 
 def get_session_date(session: Session) -> date:
-    return get_active_account().convert_to_local_time(session.start).date()
+    return get_active_account().convert_to_local_date(session.start)
 
 
 def format_modality(modality: str) -> str:

@@ -48,7 +48,7 @@ def get_content(document: Document) -> DocumentContent:
 def build_content(document: Document) -> DocumentContent:
     account = get_active_account()
     city = PracticeAddress.objects.values_list("city", flat=True).first()
-    long_date = format_long_date(account.convert_to_local_time(document.sent_at or timezone.now()).date())
+    long_date = format_long_date(account.convert_to_local_date(document.sent_at or timezone.now()))
     # CFP Resolution 06/2019 requires a certificate to be one block of text, so that nothing can be inserted.
     body = " ".join(document.body.split()) if document.template == Template.CERTIFICATE else document.body
     return {

@@ -80,27 +80,3 @@ class PracticeAddress(AccountOwnedModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["account"], name="one_practice_address_per_account")]
-
-
-class EmailState(models.TextChoices):
-    PENDING = "pending"
-    SENT = "sent"
-    FAILED = "failed"
-
-
-class LinkEmail(AccountOwnedModel):
-    """The e-mail that carries a document's link."""
-
-    link = models.OneToOneField(PatientLink, on_delete=models.CASCADE, related_name="email")
-    recipient = models.EmailField()
-    subject = models.TextField()
-    # Erased when the e-mail leaves the pending state.
-    body_with_token = EncryptedTextField(blank=True)
-    state = models.CharField(max_length=8, choices=EmailState, default=EmailState.PENDING)
-
-    class Meta:
-        indexes = [
-            models.Index(
-                fields=["id"], condition=models.Q(state=EmailState.PENDING), name="link_email_pending"
-            )
-        ]

@@ -8,11 +8,10 @@ from typing import Any
 from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext, pgettext
-from stdnum.br import cpf
 
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import get_active_account
-from enquadre.core.formatting import format_money
+from enquadre.core.formatting import format_cpf, format_money
 from enquadre.documents.attendance import (
     format_attended_sessions,
     format_first_attended_date,
@@ -43,7 +42,7 @@ class Placeholder:
 
 
 def _format_person(name: str, cpf_digits: str) -> str:
-    return f"{name} (CPF {cpf.format(cpf_digits)})" if cpf_digits else name
+    return f"{name} (CPF {format_cpf(cpf_digits)})" if cpf_digits else name
 
 
 def _format_patient_with_cpf(patient: Patient, inputs: Inputs) -> str:
@@ -93,7 +92,7 @@ COMMON_PLACEHOLDERS = [
     Placeholder(
         "psychologist CPF",
         "CPF profissional",
-        lambda patient, inputs: cpf.format(inputs["psychologist_cpf"]),
+        lambda patient, inputs: format_cpf(inputs["psychologist_cpf"]),
         ["psychologist_cpf"],
     ),
     _build_text_placeholder("address", "endereço"),

@@ -72,9 +72,3 @@ class PixKeyType(models.TextChoices):
     PHONE = "phone"
     EMAIL = "email"
     RANDOM = "random"
-
-
-class DeliveryOutcome(models.TextChoices):
-    SENT = "sent"
-    ADDRESS_REFUSED = "address_refused"
-    FAILED = "failed"

@@ -5,7 +5,6 @@ from datetime import date
 from babel import dates
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrPromise
-from stdnum.br import cpf
 
 from enquadre.core.formatting import get_active_locale
 from enquadre.finances.choices import Category, EntryType, PaymentMethod
@@ -39,14 +38,5 @@ def get_label(choice_value: str) -> str:
     return str(LABELS[choice_value])
 
 
-def format_cpf(digits: str) -> str:
-    return cpf.format(digits) if digits else ""
-
-
 def format_month(month: date) -> str:
     return dates.format_date(month, str(_("MMMM y")), locale=get_active_locale())
-
-
-def format_numeric_date(day: date) -> str:
-    """Day first in either language: the readers are Brazilian accountants and insurers."""
-    return f"{day:%d/%m/%Y}"

@@ -1,11 +1,11 @@
 from django.db import models
 
 from enquadre.core.encryption import EncryptedTextField
+from enquadre.core.mail import DeliveryOutcome
 from enquadre.core.models import AccountOwnedModel
 from enquadre.finances.choices import (
     SETTLED_STATUSES,
     Category,
-    DeliveryOutcome,
     EntryStatus,
     EntryType,
     PaymentMethod,

@@ -5,11 +5,11 @@ from typing import Any
 from django.utils.translation import gettext as _
 
 from enquadre.core.account_scope import get_active_account
-from enquadre.core.formatting import format_money
+from enquadre.core.formatting import format_cpf, format_money, format_numeric_date
 from enquadre.core.pdf import render_pdf
 from enquadre.core.spreadsheets import Cell, build_csv
 from enquadre.finances.choices import EntryType
-from enquadre.finances.labels import format_cpf, format_month, format_numeric_date, get_label
+from enquadre.finances.labels import format_month, get_label
 from enquadre.finances.reports import CategoryTotal, PaymentRow, compute_report_totals, list_payment_rows
 
 

@@ -9,8 +9,9 @@ from uuid import UUID
 
 from django.db.models import Sum
 
+from enquadre.core.formatting import format_cpf
 from enquadre.finances.choices import EntryType
-from enquadre.finances.labels import format_cpf, get_label
+from enquadre.finances.labels import get_label
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.finances.months import get_month_range
 from enquadre.finances.queries import get_settled_entries

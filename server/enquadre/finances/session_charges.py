@@ -90,7 +90,7 @@ def find_session_package(session: Session) -> Package | None:
 
 def get_session_due_date(session: Session) -> date:
     """Most patients pay monthly, so a session is not overdue before its month ends."""
-    return get_month_end(get_active_account().convert_to_local_time(session.start).date())
+    return get_month_end(get_active_account().convert_to_local_date(session.start))
 
 
 def build_session_entries(sessions: Iterable[Session]) -> list[FinanceEntry]:

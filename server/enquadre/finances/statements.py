@@ -8,9 +8,9 @@ from django.utils.translation import gettext as _
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import ConflictError
-from enquadre.core.formatting import format_long_date, format_money
+from enquadre.core.formatting import format_cpf, format_long_date, format_money, format_numeric_date
 from enquadre.core.pdf import render_pdf
-from enquadre.finances.labels import format_cpf, format_numeric_date, get_label
+from enquadre.finances.labels import get_label
 from enquadre.finances.models import FinanceEntry, Package, Payment
 from enquadre.finances.summary import ZERO
 from enquadre.patients.models import Patient
@@ -56,7 +56,7 @@ def render_statement_pdf(patient: Patient, payments: Sequence[Payment]) -> bytes
 
 
 def _get_session_date(session: Session) -> date:
-    return get_active_account().convert_to_local_time(session.start).date()
+    return get_active_account().convert_to_local_date(session.start)
 
 
 def _get_service_date(entry: FinanceEntry) -> date:

@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
 
-from enquadre.core.serializers import MoneyField
+from enquadre.core.serializers import MoneyField, PatientQuerySerializer
 from enquadre.documents.models import Template
 from enquadre.history.timeline import Position
 from enquadre.scheduling.statuses import SessionStatus
@@ -13,8 +13,7 @@ def format_cursor(position: Position) -> str:
     return f"{position.occurred_at.isoformat()},{position.id}"
 
 
-class HistoryQuerySerializer(serializers.Serializer[Any]):
-    patient = serializers.UUIDField()
+class HistoryQuerySerializer(PatientQuerySerializer):
     cursor = serializers.CharField(required=False, max_length=100)
 
     def validate_cursor(self, cursor: str) -> Position:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
-from enquadre.invoices.text import fold_to_ascii
+from enquadre.core.text import remove_accents
 
 CITIES_PATH = Path(__file__).parent / "data" / "cities.csv"
 MAX_RESULT_COUNT = 30
@@ -41,4 +41,4 @@ def _get_search_index() -> list[tuple[str, City]]:
 
 
 def _build_search_key(text: str) -> str:
-    return re.sub("[^a-z]", "", fold_to_ascii(text).lower())
+    return re.sub("[^a-z]", "", remove_accents(text).lower())

@@ -4,9 +4,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 from textwrap import shorten
 
-from stdnum.br import cpf
-
 from enquadre.core.account_scope import get_active_account
+from enquadre.core.formatting import format_cpf, format_numeric_date
 from enquadre.finances.choices import Category
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.patients.models import Patient
@@ -44,7 +43,7 @@ def describe_nfse(payments: Sequence[Payment]) -> str:
 def _describe_patient(patient: Patient | None) -> str:
     if patient is None:
         return ""
-    return f"Paciente: {patient.name}" + (f", CPF {cpf.format(patient.cpf)}." if patient.cpf else ".")
+    return f"Paciente: {patient.name}" + (f", CPF {format_cpf(patient.cpf)}." if patient.cpf else ".")
 
 
 def _describe_entries(entries: Sequence[FinanceEntry], *, max_length: int) -> str:
@@ -53,7 +52,7 @@ def _describe_entries(entries: Sequence[FinanceEntry], *, max_length: int) -> st
     services_text = " ".join(f"{name}." for name in [*service_names, *_describe_installments(entries)])
     account = get_active_account()
     starts = sorted(entry.session.start for entry in entries if entry.session)
-    dates = [f"{account.convert_to_local_time(start):%d/%m/%Y}" for start in starts]
+    dates = [format_numeric_date(account.convert_to_local_date(start)) for start in starts]
     if not dates:
         return services_text
     full_text = f"{services_text} {'Sessão' if len(dates) == 1 else 'Sessões'}: {', '.join(dates)}."

@@ -1,32 +1,30 @@
 """The CSV that Receita Saúde imports through Carnê-Leão."""
 
 import csv
-import logging
 from datetime import timedelta
 from io import StringIO
 from uuid import UUID
 
-from django.core.mail import EmailMessage
+from django.core.mail import EmailAttachment
 from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import ConflictError
-from enquadre.core.mail import is_mail_available
+from enquadre.core.formatting import format_numeric_date
+from enquadre.core.mail import DeliveryOutcome, is_mail_available, send_email
 from enquadre.core.rate_limits import RateLimit
 from enquadre.finances.models import FinanceSettings
 from enquadre.invoices.choices import InvoiceState
 from enquadre.invoices.models import Invoice, ReceiptFile
 from enquadre.invoices.states import publish_invoice_changes
-from enquadre.invoices.text import fold_to_ascii, reduce_to_one_line
+from enquadre.invoices.text import fold_to_ascii
 
 MAX_ROW_COUNT = 1000
 SELF_EMPLOYMENT_INCOME_CODE = "R01.001.001"
 PSYCHOLOGIST_OCCUPATION_CODE = "255"
 EMAIL_RATE_LIMIT = RateLimit(name="receipt-email", max_attempt_count=15, window=timedelta(minutes=15))
-
-logger = logging.getLogger(__name__)
 
 
 def get_receipts(receipt_file: ReceiptFile) -> QuerySet[Invoice]:
@@ -77,12 +75,9 @@ def email_receipt_file(receipt_file: ReceiptFile, *, email_id: UUID, role: str) 
     address = list_recipients().get(role)
     if address is None:
         raise ConflictError(code="receipt_email_failed", message=f"role={role} has no usable address")
-    message = _build_message(receipt_file, address)
-    try:
-        message.send()
-    except (OSError, UnicodeError) as error:
-        logger.warning("receipt_file_id=%s was not e-mailed: %s", receipt_file.id, type(error).__name__)
-        raise ConflictError(code="receipt_email_failed", message="The SMTP server failed") from error
+    outcome = _send_receipt_file(receipt_file, address)
+    if outcome != DeliveryOutcome.SENT:
+        raise ConflictError(code="receipt_email_failed", message=f"The e-mail had outcome={outcome}")
     receipt_file.last_email_id = email_id
     receipt_file.save(update_fields=["last_email_id"])
     _record_export(receipt_file)
@@ -98,14 +93,18 @@ def _record_export(receipt_file: ReceiptFile) -> None:
     publish_invoice_changes()
 
 
-def _build_message(receipt_file: ReceiptFile, address: str) -> EmailMessage:
+def _send_receipt_file(receipt_file: ReceiptFile, address: str) -> DeliveryOutcome:
     account = get_active_account()
-    names = {"name": reduce_to_one_line(account.name), "year": receipt_file.year}
-    subject = _("Receita Saúde receipts of %(name)s (%(year)s)") % names
-    message = EmailMessage(subject, _build_instructions(), to=[address], reply_to=[account.owner_email])
-    # A text/csv attachment would have its CRLF line endings rewritten.
-    message.attach(get_filename(receipt_file), build_receipt_csv(receipt_file), "application/octet-stream")
-    return message
+    names = {"name": account.name, "year": receipt_file.year}
+    content = build_receipt_csv(receipt_file)
+    return send_email(
+        recipient=address,
+        subject=_("Receita Saúde receipts of %(name)s (%(year)s)") % names,
+        body=_build_instructions(),
+        reply_to=account.owner_email,
+        # A text/csv attachment would have its CRLF line endings rewritten.
+        attachments=[EmailAttachment(get_filename(receipt_file), content, "application/octet-stream")],
+    )
 
 
 def _build_instructions() -> str:
@@ -123,7 +122,7 @@ def _build_instructions() -> str:
 
 def _build_row(receipt: Invoice, *, issuer_cpf: str) -> list[str]:
     return [
-        f"{receipt.date:%d/%m/%Y}",
+        format_numeric_date(receipt.date),
         SELF_EMPLOYMENT_INCOME_CODE,
         PSYCHOLOGIST_OCCUPATION_CODE,
         f"{receipt.amount:.2f}".replace(".", ","),

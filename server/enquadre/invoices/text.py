@@ -1,8 +1,10 @@
 import unicodedata
 
+from enquadre.core.text import remove_accents
+
 
 def fold_to_ascii(text: str) -> str:
-    return unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+    return remove_accents(text).encode("ascii", "ignore").decode()
 
 
 def reduce_to_one_line(text: str) -> str:

@@ -21,16 +21,10 @@ class Notification(AccountOwnedModel):
     body = models.TextField()
     subject_kind = models.CharField(max_length=20, choices=SubjectKind, blank=True)
     subject_id = models.UUIDField(null=True)
-    # The patient that the text names, so that erasing her erases it.
+    # The patient that the text names. Erasing that patient erases the notification.
     patient_id = models.UUIDField(null=True)
     is_urgent = models.BooleanField(default=False)
-    is_email_pending = models.BooleanField(default=False)
     read_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [
-            models.Index(fields=["account", "-created_at"], name="notification_newest_first"),
-            models.Index(
-                fields=["id"], condition=models.Q(is_email_pending=True), name="notification_email_pending"
-            ),
-        ]
+        indexes = [models.Index(fields=["account", "-created_at"], name="notification_newest_first")]

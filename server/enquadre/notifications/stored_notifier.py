@@ -2,15 +2,14 @@ import logging
 from uuid import UUID
 
 from django.db import transaction
+from django.utils.translation import gettext as _
 
+from enquadre.accounts.emails import queue_owner_email
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import activate_account_scope
 from enquadre.core.invalidation import broadcast_invalidation
-from enquadre.core.jobs import enqueue_after_commit
-from enquadre.core.mail import is_mail_available
 from enquadre.notifications.models import Notification
 from enquadre.notifications.notifier import Subject
-from enquadre.notifications.tasks import send_urgent_email
 
 logger = logging.getLogger(__name__)
 
@@ -29,17 +28,24 @@ class StoredNotifier:
     ) -> None:
         try:
             with activate_account_scope(Account.objects.get(id=account_id)), transaction.atomic():
-                notification = Notification.objects.create(
+                Notification.objects.create(
                     title=title,
                     body=body,
                     subject_kind=subject.kind if subject else "",
                     subject_id=subject.id if subject else None,
                     patient_id=subject.patient_id if subject else None,
                     is_urgent=is_urgent,
-                    is_email_pending=is_urgent and is_mail_available(),
                 )
                 broadcast_invalidation("notifications")
-                if notification.is_email_pending:
-                    enqueue_after_commit(send_urgent_email, notification.id)
+                if is_urgent:
+                    _queue_urgent_email()
         except Exception:
             logger.exception("Notification for account_id=%s was not stored", account_id)
+
+
+def _queue_urgent_email() -> None:
+    """The e-mail names no patient, because it passes through other servers."""
+    queue_owner_email(
+        subject=_("Enquadre: something needs your attention"),
+        paragraphs=[_("There is an urgent notification for you. Open Enquadre to see it.")],
+    )

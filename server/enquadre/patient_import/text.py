@@ -1,8 +1,8 @@
 import re
-import unicodedata
+
+from enquadre.core.text import remove_accents
 
 
 def split_plain_words(text: str) -> list[str]:
     """Return the words and numbers of `text`, without accents or case."""
-    characters = unicodedata.normalize("NFKD", text).casefold()
-    return re.findall(r"[^\W\d_]+|\d+", re.sub("[\u0300-\u036f]", "", characters))
+    return re.findall(r"[^\W\d_]+|\d+", remove_accents(text).casefold())

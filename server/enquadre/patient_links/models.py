@@ -1,7 +1,7 @@
 from django.db import models
 from django.utils import timezone
 
-from enquadre.core.models import AccountOwnedModel
+from enquadre.core.models import AccountOwnedModel, OutgoingEmail
 from enquadre.messaging.models import OutgoingMessage
 from enquadre.patients.models import Patient
 
@@ -35,6 +35,8 @@ class PatientLink(AccountOwnedModel):
     revoked_at = models.DateTimeField(null=True)
     # Null when the link was not sent on WhatsApp.
     message = models.ForeignKey(OutgoingMessage, on_delete=models.SET_NULL, null=True, related_name="+")
+    # Null when the link was not sent by e-mail.
+    email = models.ForeignKey(OutgoingEmail, on_delete=models.SET_NULL, null=True, related_name="+")
 
     @property
     def state(self) -> LinkState:

@@ -13,6 +13,8 @@ from enquadre.core.account_scope import get_active_account
 from enquadre.core.digests import compute_sha256
 from enquadre.core.errors import ConflictError
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.core.mail_queue import delete_unsent_emails
+from enquadre.core.models import OutgoingEmail
 from enquadre.messaging.message_templates import MessageTemplate
 from enquadre.messaging.services import delete_unsent_message, queue_message, require_message_channel
 from enquadre.patient_links.models import LinkPurpose, PatientLink
@@ -103,7 +105,7 @@ def issue_link(*, patient: Patient, purpose: LinkPurpose, sends_on_whatsapp: boo
 
 @transaction.atomic
 def revoke_links(links: QuerySet[PatientLink]) -> None:
-    """Invalidate the open links among `links`, and withdraw their unsent messages."""
+    """Invalidate the open links among `links`, and withdraw their unsent messages and e-mails."""
     current_time = timezone.now()
     open_links = links.filter(used_at=None, revoked_at=None, expires_at__gt=current_time)
     for link in open_links.select_for_update(no_key=True, of=("self",)):
@@ -111,4 +113,6 @@ def revoke_links(links: QuerySet[PatientLink]) -> None:
         link.save(update_fields=["revoked_at"])
         if link.message_id:
             delete_unsent_message(link.message_id)
+        if link.email_id:
+            delete_unsent_emails(OutgoingEmail.objects.filter(id=link.email_id))
         broadcast_invalidation(LinkPurpose(link.purpose).resource)

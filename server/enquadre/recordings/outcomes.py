@@ -63,7 +63,7 @@ def _schedule_retry(recording: Recording) -> None:
 
 def _send_notification(recording: Recording, title: str, *, is_urgent: bool = False) -> None:
     session = recording.session
-    session_date = recording.account.convert_to_local_time(session.start).date()
+    session_date = recording.account.convert_to_local_date(session.start)
     get_notifier().send(
         recording.account_id,
         title,

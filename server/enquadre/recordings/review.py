@@ -25,7 +25,7 @@ def approve_summary(recording: Recording, summary: Summary) -> None:
         note_id=uuid.uuid4(),
         patient=session.patient,
         session=session,
-        clinical_date=get_active_account().convert_to_local_time(session.start).date(),
+        clinical_date=get_active_account().convert_to_local_date(session.start),
         complaint=summary.complaint,
         content=summary.content,
         observations=summary.observations,

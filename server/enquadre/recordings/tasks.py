@@ -5,11 +5,10 @@ from uuid import UUID
 
 from celery import shared_task
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from enquadre.core.account_scope import activate_account_scope
-from enquadre.core.jobs import enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, lock_available_rows, register_scan
 from enquadre.recordings import outcomes
 from enquadre.recordings.claims import ClaimLostError, claim_recording, lock_claimed_recording, renew_claim
 from enquadre.recordings.models import Recording, RecordingState
@@ -53,7 +52,7 @@ def process_recording(recording_id: UUID, enqueued_at: datetime) -> None:
 @transaction.atomic
 def _claim_due_recording(recording_id: UUID, *, current_time: datetime) -> Recording | None:
     due_recording = Recording.unscoped.filter(id=recording_id, next_attempt_at__lte=current_time)
-    recording = _lock_recordings(due_recording).first()
+    recording = lock_available_rows(due_recording).first()
     if recording is None:
         return None
     with activate_account_scope(recording.account):
@@ -93,10 +92,6 @@ def delete_incomplete_uploads(*, current_time: datetime) -> None:
         state=RecordingState.UPLOADING, created_at__lte=current_time - INCOMPLETE_UPLOAD_RETENTION
     )
     with transaction.atomic():
-        for recording in _lock_recordings(incomplete_uploads):
+        for recording in lock_available_rows(incomplete_uploads):
             with activate_account_scope(recording.account):
                 delete_recording(recording)
-
-
-def _lock_recordings(recordings: QuerySet[Recording]) -> QuerySet[Recording]:
-    return recordings.select_related("account").select_for_update(skip_locked=True, no_key=True, of=("self",))

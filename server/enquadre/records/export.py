@@ -3,18 +3,17 @@
 import math
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from typing import NamedTuple
 
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
-from stdnum.br import cpf
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import RequestError
-from enquadre.core.formatting import format_local_time, format_long_date
+from enquadre.core.formatting import format_cpf, format_instant, format_local_time, format_long_date
 from enquadre.core.pdf import render_pdf
 from enquadre.patients.models import Patient
 from enquadre.records.models import NOTE_TEXT_FIELDS, Anamnesis, Formulation, ProgressNote
@@ -89,9 +88,9 @@ def _build_identification(patient: Patient) -> list[tuple[str, str]]:
     fields = [
         (_("Patient"), patient.name),
         (_("Date of birth"), format_long_date(patient.birth_date) if patient.birth_date else ""),
-        ("CPF", cpf.format(patient.cpf) if patient.cpf else ""),
+        ("CPF", format_cpf(patient.cpf)),
         (_("Legal guardian"), patient.guardian_name),
-        (_("Date of issue"), _format_instant(timezone.now())),
+        (_("Date of issue"), format_instant(timezone.now())),
     ]
     return [(label, text) for label, text in fields if text]
 
@@ -111,7 +110,7 @@ def _build_anamnesis_chapters(patient: Patient) -> list[Chapter]:
             )
             for section in sections
         ]
-        subtitle = _("Answered through a link on %(instant)s") % {"instant": _format_instant(answered_at)}
+        subtitle = _("Answered through a link on %(instant)s") % {"instant": format_instant(answered_at)}
         chapters.append(Chapter(_("Anamnesis"), entries, subtitle))
     return chapters or [Chapter(_("Anamnesis"), [])]
 
@@ -167,12 +166,7 @@ def _build_note_entry(note: ProgressNote, texts: dict[str, str]) -> Entry:
 def _describe_authorship(text: ProgressNote | Formulation) -> str:
     account = get_active_account()
     author = f"{account.name} · CRP {account.reg_number}" if account.reg_number else account.name
-    lines = [f"{author} · " + _("Written on %(instant)s") % {"instant": _format_instant(text.created_at)}]
+    lines = [f"{author} · " + _("Written on %(instant)s") % {"instant": format_instant(text.created_at)}]
     if text.revision_number > 1:
-        lines.append(_("Last edited on %(instant)s") % {"instant": _format_instant(text.updated_at)})
+        lines.append(_("Last edited on %(instant)s") % {"instant": format_instant(text.updated_at)})
     return "\n".join(lines)
-
-
-def _format_instant(instant: datetime) -> str:
-    local_date = get_active_account().convert_to_local_time(instant).date()
-    return f"{format_long_date(local_date)}, {format_local_time(instant)}"

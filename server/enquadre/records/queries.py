@@ -1,5 +1,3 @@
-import re
-import unicodedata
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -9,13 +7,13 @@ from django.db.models import OuterRef, Subquery
 from django.db.models.functions import Coalesce, Length, TruncDate
 
 from enquadre.core.account_scope import get_active_account
+from enquadre.core.text import remove_accents
 from enquadre.patients.models import Patient
 from enquadre.records.models import NOTE_TEXT_FIELDS, Formulation, ProgressNote
 from enquadre.scheduling.models import Session
 
 NEWEST_NOTE_FIRST = ("-clinical_date", "-created_at", "-id")
 SEARCH_PAGE_SIZE = 20
-COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 
 
 def get_formulation(patient: Patient) -> Formulation:
@@ -26,7 +24,7 @@ def get_formulation(patient: Patient) -> Formulation:
 
 def find_last_note_with_plan(session: Session) -> ProgressNote | None:
     """Return the latest note that has a plan, up to the date of `session` and apart from its own notes."""
-    session_date = get_active_account().convert_to_local_time(session.start).date()
+    session_date = get_active_account().convert_to_local_date(session.start)
     notes = ProgressNote.objects.filter(patient_id=session.patient_id, clinical_date__lte=session_date)
     notes_with_plan = notes.exclude(session=session).alias(length=Length("plan")).filter(length__gt=0)
     return notes_with_plan.defer("transcript").order_by(*NEWEST_NOTE_FIRST).first()
@@ -58,18 +56,13 @@ def search_notes(*, patient_id: UUID, text: str, offset: int) -> tuple[list[Prog
 
     The notes are encrypted, so they are matched here, one by one, and no search index holds their words.
     """
-    words = _normalize_text(text).split()
+    words = remove_accents(text).lower().split()
     notes = ProgressNote.objects.filter(patient_id=patient_id).defer("transcript")
     matching_notes: list[ProgressNote] = []
     for index, note in enumerate(notes.order_by(*NEWEST_NOTE_FIRST)[offset:].iterator(100), start=offset):
-        note_text = _normalize_text(" ".join(getattr(note, name) for name in NOTE_TEXT_FIELDS))
+        note_text = remove_accents(" ".join(getattr(note, name) for name in NOTE_TEXT_FIELDS)).lower()
         if all(word in note_text for word in words):
             if len(matching_notes) == SEARCH_PAGE_SIZE:
                 return matching_notes, index
             matching_notes.append(note)
     return matching_notes, None
-
-
-def _normalize_text(text: str) -> str:
-    """Remove accents and case, as the app does when it highlights the matches."""
-    return COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text)).lower()

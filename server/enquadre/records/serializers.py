@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from enquadre.core.serializers import PatientQuerySerializer
 from enquadre.core.validators import MAX_YEAR, MIN_YEAR, validate_year
 from enquadre.patients.models import Patient
 from enquadre.records.export import RecordSection
@@ -10,10 +11,6 @@ from enquadre.scheduling.models import Session
 
 MAX_SEARCH_LENGTH = 200
 MAX_SEARCH_OFFSET = 1_000_000
-
-
-class PatientQuerySerializer(serializers.Serializer[Any]):
-    patient = serializers.UUIDField()
 
 
 class RevisionSerializer(serializers.Serializer[Any]):

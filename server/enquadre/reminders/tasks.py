@@ -10,7 +10,7 @@ from django.utils import timezone
 from enquadre.accounts.subscriptions import is_account_operating
 from enquadre.core.account_scope import activate_account_scope
 from enquadre.core.invalidation import broadcast_invalidation
-from enquadre.core.jobs import enqueue_after_commit, register_scan
+from enquadre.core.jobs import enqueue_after_commit, lock_available_rows, register_scan
 from enquadre.messaging.models import ACCEPTED_STATES
 from enquadre.reminders.services import REMINDER_LEAD_TIME, create_reminder, filter_remindable_sessions
 from enquadre.scheduling.models import Session
@@ -35,7 +35,7 @@ def enqueue_immediate_reminders(sessions: Iterable[Session]) -> None:
 @transaction.atomic
 def create_due_reminder(session_id: UUID, enqueued_at: datetime) -> None:
     due_sessions = _get_sessions_due_for_reminder(max(enqueued_at, timezone.now()))
-    for session in _claim_sessions(due_sessions.filter(id=session_id).select_related("patient")):
+    for session in lock_available_rows(due_sessions.filter(id=session_id).select_related("patient")):
         if is_account_operating(session.account):
             with activate_account_scope(session.account):
                 create_reminder(session)
@@ -59,7 +59,7 @@ def mark_unanswered_sessions(*, current_time: datetime) -> None:
         reminder_message__sent_at__lte=current_time - MIN_REPLY_TIME,
     )
     with transaction.atomic():
-        for session in _claim_sessions(unanswered_sessions):
+        for session in lock_available_rows(unanswered_sessions):
             with activate_account_scope(session.account):
                 set_session_status(session, SessionStatus.NO_ANSWER)
                 broadcast_invalidation("sessions")
@@ -69,7 +69,3 @@ def _get_sessions_due_for_reminder(current_time: datetime) -> QuerySet[Session]:
     return filter_remindable_sessions(
         Session.unscoped.filter(reminder_message=None), current_time=current_time
     )
-
-
-def _claim_sessions(sessions: QuerySet[Session]) -> QuerySet[Session]:
-    return sessions.select_related("account").select_for_update(skip_locked=True, no_key=True, of=("self",))

@@ -1,6 +1,6 @@
 import factory
 
-from enquadre.accounts.models import Account, PendingEmail
+from enquadre.accounts.models import Account
 
 PASSWORD = "test-password"
 
@@ -15,11 +15,3 @@ class AccountFactory(factory.django.DjangoModelFactory):
     reg_number = "06/154321"
     cpf = "52998224725"
     plan = Account.Plan.PERFORMANCE
-
-
-class PendingEmailFactory(factory.django.DjangoModelFactory):
-    class Meta:
-        model = PendingEmail
-
-    subject = "Enquadre: crie uma nova senha"
-    body = "Olá, Helena Prado."

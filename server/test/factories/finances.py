@@ -3,7 +3,8 @@ from decimal import Decimal
 import factory
 
 from enquadre.core.account_scope import get_active_account
-from enquadre.finances.choices import Category, DeliveryOutcome, EntryType, PaymentMethod, PixKeyType
+from enquadre.core.mail import DeliveryOutcome
+from enquadre.finances.choices import Category, EntryType, PaymentMethod, PixKeyType
 from enquadre.finances.models import FinanceEntry, FinanceSettings, Package, Payment, ReportDelivery
 from test.factories.patients import PatientFactory
 from test.factories.scheduling import SessionFactory

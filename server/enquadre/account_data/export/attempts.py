@@ -16,6 +16,7 @@ from enquadre.account_data.export.zip_stream import stream_zip
 from enquadre.account_data.models import AccountExport, ExportState
 from enquadre.core.encrypted_files import delete_encrypted_file, store_encrypted_file
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.core.jobs import lock_available_rows
 from enquadre.core.models import EncryptedFile
 from enquadre.notifications.models import SubjectKind
 from enquadre.notifications.notifier import Subject, get_notifier
@@ -33,7 +34,7 @@ class AttemptSupersededError(Exception):
 @transaction.atomic
 def claim_export(export_id: UUID) -> AccountExport | None:
     pending_exports = AccountExport.unscoped.filter(id=export_id, state=ExportState.PENDING)
-    export = pending_exports.select_for_update(skip_locked=True).first()
+    export = lock_available_rows(pending_exports).first()
     if export is not None:
         export.state = ExportState.RUNNING
         export.attempt_count += 1

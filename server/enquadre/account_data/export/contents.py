@@ -51,7 +51,7 @@ def _build_patient_entries(patient: Patient) -> Iterator[ArchiveEntry]:
     yield ArchiveEntry(directory + "/" + _("record.pdf"), [render_record_pdf(patient)])
     for document in Document.objects.filter(patient=patient).select_related("pdf_file"):
         if document.pdf_file and document.sent_at:
-            sent_date = get_active_account().convert_to_local_time(document.sent_at).date()
+            sent_date = get_active_account().convert_to_local_date(document.sent_at)
             title = f"{sent_date} {DOCUMENT_FILE_NAMES[Template(document.template)]}"
             path = f"{directory}/{_build_unique_name(title, document.id)}.pdf"
             yield ArchiveEntry(path, read_encrypted_file(document.pdf_file))

@@ -9,8 +9,9 @@ from django.utils.translation import gettext_lazy
 
 from enquadre.account_data.export.tables import QUERY_CHUNK_SIZE
 from enquadre.account_data.export.zip_stream import ArchiveEntry
+from enquadre.core.formatting import format_cpf
 from enquadre.core.spreadsheets import Cell, build_csv
-from enquadre.finances.labels import format_cpf, get_label
+from enquadre.finances.labels import get_label
 from enquadre.finances.models import FinanceEntry
 from enquadre.patients.models import Patient
 from enquadre.scheduling.models import Session

@@ -10,7 +10,6 @@ from django.utils.text import slugify
 from enquadre.account_data.account_models import get_account_models
 from enquadre.account_data.export.zip_stream import ArchiveEntry
 from enquadre.account_data.models import AccountExport
-from enquadre.accounts.models import PendingEmail
 from enquadre.accounts.serializers import AccountSerializer
 from enquadre.calendar_sync.models import CalendarAuthorization, CalendarConnection, EventLink
 from enquadre.core.account_scope import get_active_account
@@ -27,11 +26,10 @@ INTERNAL_MODELS = {
     CalendarConnection,
     EncryptedFile,
     EventLink,
-    PendingEmail,
 }
 SECRET_NAME_PATTERN = re.compile("token|secret|password|private_key|digest")
-# Secret columns whose names do not say so. An unsent message can hold a link's token.
-SECRET_FIELD_LABELS = {"messaging.OutgoingMessage.content"}
+# Secret columns whose names do not say so. An unsent message or e-mail can hold a link's token.
+SECRET_FIELD_LABELS = {"core.OutgoingEmail.body", "messaging.OutgoingMessage.content"}
 
 
 def build_table_entries(directory: str) -> Iterator[ArchiveEntry]:

@@ -1,10 +1,9 @@
-"""E-mailed links to the page that sets a password. Django's token dies when the password changes."""
+"""E-mailed links to the page that sets a password. Changing the password invalidates the token."""
 
 from datetime import timedelta
 
 from django.conf import settings
 from django.contrib.auth.tokens import default_token_generator
-from django.core.mail import send_mail
 from django.urls import reverse
 from django.utils.http import urlsafe_base64_encode
 from django.utils.translation import gettext as _
@@ -13,7 +12,7 @@ from enquadre.accounts.emails import build_email_body, queue_owner_email
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import activate_account_scope
 from enquadre.core.errors import ConflictError
-from enquadre.core.mail import is_mail_available
+from enquadre.core.mail import DeliveryOutcome, is_mail_available, send_email
 from enquadre.core.rate_limits import RateLimit
 
 EMAIL_RATE_LIMIT = RateLimit("password-reset-email", max_attempt_count=3, window=timedelta(minutes=15))
@@ -26,7 +25,7 @@ def build_password_url(account: Account) -> str:
     return settings.PUBLIC_URL + reverse("password_reset_confirm", args=[encoded_id, token])
 
 
-def send_invitation(account: Account) -> None:
+def send_invitation(account: Account) -> DeliveryOutcome:
     """Send the e-mail without a worker, so that the operator sees a failure."""
     with activate_account_scope(account):
         paragraphs = [
@@ -34,11 +33,10 @@ def send_invitation(account: Account) -> None:
             build_password_url(account),
             _("The link is valid for 24 hours. After that, tap “I forgot my password” in the app."),
         ]
-        send_mail(
-            _("Welcome to Enquadre: choose your password"),
-            build_email_body(paragraphs),
-            from_email=None,
-            recipient_list=[account.owner_email],
+        return send_email(
+            recipient=account.owner_email,
+            subject=_("Welcome to Enquadre: choose your password"),
+            body=build_email_body(paragraphs),
         )
 
 

@@ -5,7 +5,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from enquadre.accounts.models import Account
-from enquadre.accounts.passwords import links
+from test.mail import fail_mail
 
 pytestmark = pytest.mark.django_db
 
@@ -55,13 +55,8 @@ def test_create_account_refuses_unusable_email(email, expected_message):
         create_account(email)
 
 
-def test_failed_invitation_creates_no_account(monkeypatch):
-    def refuse_connection(*args, **kwargs):
-        raise ConnectionRefusedError
-
-    monkeypatch.setattr(links, "send_mail", refuse_connection)
-
-    with pytest.raises(CommandError, match="EMAIL_HOST"):
+def test_failed_invitation_creates_no_account():
+    with fail_mail(ConnectionRefusedError()), pytest.raises(CommandError, match="EMAIL_HOST"):
         create_account()
 
     assert not Account.objects.exists()

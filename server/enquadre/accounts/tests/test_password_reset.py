@@ -5,8 +5,8 @@ import pytest
 from django.test import Client
 from rest_framework.test import APIClient
 
-from enquadre.accounts.models import PendingEmail
 from enquadre.accounts.passwords.links import build_password_url
+from enquadre.core.models import OutgoingEmail
 from test.database import read_raw_row
 from test.factories.accounts import AccountFactory
 
@@ -83,16 +83,7 @@ def test_reset_is_refused_without_mail_server(settings):
 def test_queued_link_is_encrypted(account):
     request_reset(account.owner_email)
 
-    assert "/password/" not in read_raw_row(PendingEmail.objects.get())
-
-
-def test_scan_sends_email_once_when_its_task_was_lost(account, advance_clock, mailoutbox):
-    request_reset(account.owner_email)
-
-    advance_clock(timedelta(minutes=2))
-    advance_clock(timedelta(minutes=2))
-
-    assert len(mailoutbox) == 1
+    assert "/password/" not in read_raw_row(OutgoingEmail.objects.get())
 
 
 def test_reset_signs_out_every_device(account, api_client, client):

@@ -7,7 +7,7 @@ from enquadre.assessments.models import AssessmentResult, RiskFlag
 from enquadre.assessments.results import find_previous_score
 from enquadre.assessments.scoring import AnsweredItem
 from enquadre.assessments.serializers.scales import ScaleIdField
-from enquadre.core.serializers import AccountOwnedSerializer
+from enquadre.core.serializers import AccountOwnedSerializer, PatientQuerySerializer
 from enquadre.core.validators import validate_year
 
 MAX_ANSWER_COUNT = 200
@@ -24,10 +24,6 @@ class AnswersField(serializers.DictField):
         if len(data) > MAX_ANSWER_COUNT or not all(ITEM_ID_PATTERN.fullmatch(key) for key in data):
             self.fail("invalid_answer")
         return super().run_child_validation(data)
-
-
-class PatientQuerySerializer(serializers.Serializer[Any]):
-    patient = serializers.UUIDField()
 
 
 class ResultQuerySerializer(PatientQuerySerializer):

@@ -2,8 +2,6 @@ import socket
 from datetime import timedelta
 
 import pytest
-from django.db import connection as database_connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from dev.fakes import FakeSubscriptionStatus
@@ -12,6 +10,7 @@ from enquadre.calendar_sync.claims import CLAIM_TIMEOUT, claim_connection
 from enquadre.calendar_sync.models import CalendarConnection
 from enquadre.calendar_sync.tests.helpers import FRIDAY_START, list_event_starts, reload_session
 from test.concurrency import run_concurrently
+from test.database import capture_queries
 from test.factories.calendar_sync import CalendarConnectionFactory
 from test.factories.scheduling import SessionFactory
 
@@ -186,7 +185,7 @@ def test_only_one_worker_claims_a_connection(account):
 def test_idle_sync_query_count_does_not_grow_with_sessions(synced_session, run_calendar_scan):
     def count_idle_sync_queries():
         run_calendar_scan()
-        with CaptureQueriesContext(database_connection) as queries:
+        with capture_queries() as queries:
             run_calendar_scan()
         return len(queries)
 

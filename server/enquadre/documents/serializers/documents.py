@@ -4,9 +4,10 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from enquadre.core.mail import is_mail_available
+from enquadre.core.models import OutgoingEmail
 from enquadre.core.serializers import AccountOwnedSerializer
 from enquadre.documents.content import DocumentContent, get_content
-from enquadre.documents.models import MAX_BODY_LENGTH, Document, DocumentState, LinkEmail, Template
+from enquadre.documents.models import MAX_BODY_LENGTH, Document, DocumentState, Template
 from enquadre.documents.statuses import SUMMARY_FIELDS, DocumentStatus, compute_status
 from enquadre.documents.wording import find_blank
 from enquadre.patient_links.serializers import PatientLinkSerializer
@@ -27,9 +28,9 @@ class DocumentContentSerializer(serializers.Serializer[Any]):
     signature_statement = serializers.CharField(help_text="Empty for a draft.")
 
 
-class LinkEmailSerializer(serializers.ModelSerializer[LinkEmail]):
+class LinkEmailSerializer(serializers.ModelSerializer[OutgoingEmail]):
     class Meta:
-        model = LinkEmail
+        model = OutgoingEmail
         fields = ["recipient", "state"]
 
 

@@ -29,10 +29,6 @@ class MonthQuerySerializer(serializers.Serializer[Any]):
     month = MonthField()
 
 
-class PatientFilterSerializer(serializers.Serializer[Any]):
-    patient = serializers.UUIDField()
-
-
 def parse_month(request: Request) -> date:
     month: date = parse_input(MonthQuerySerializer, request.query_params)["month"]
     return month

@@ -2,11 +2,10 @@ from datetime import date
 from decimal import Decimal
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from enquadre.core.account_scope import activate_account_scope
 from test.clock import parse_local_time
+from test.database import capture_queries
 from test.factories.finances import FinanceEntryFactory, PackageFactory, SettledEntryFactory
 from test.factories.patients import PatientFactory
 from test.factories.scheduling import SessionFactory
@@ -183,7 +182,7 @@ def test_query_count_does_not_grow_with_rows(api_client, path):
             SessionFactory(patient=patient)
             FinanceEntryFactory(patient=patient, has_session=True)
             SettledEntryFactory(patient=patient, has_session=True)
-        with CaptureQueriesContext(connection) as queries:
+        with capture_queries() as queries:
             assert api_client.get(path, {"month": "2027-01", "patient": first_patient.id}).status_code == 200
         return len(queries)
 

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from enquadre.core.pagination import NewestFirstPagination
-from enquadre.core.serializers import parse_input
+from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import PartialUpdateMixin, RepeatableCreateMixin, RepeatableDestroyMixin
 from enquadre.finances.entries import create_entry, delete_entry, update_entry
 from enquadre.finances.models import FinanceEntry
@@ -24,7 +24,7 @@ from enquadre.finances.serializers.entries import (
     serialize_entries,
     serialize_entry_values,
 )
-from enquadre.finances.serializers.fields import MonthQuerySerializer, PatientFilterSerializer, parse_month
+from enquadre.finances.serializers.fields import MonthQuerySerializer, parse_month
 
 
 class DueDatePagination(NewestFirstPagination):
@@ -54,11 +54,11 @@ class FinanceEntryViewSet(
         rows = self.paginate_queryset(select_entry_values(get_receivable_entries()))
         return self.get_paginated_response(serialize_entry_values(rows or []))
 
-    @extend_schema(parameters=[PatientFilterSerializer], responses=FinanceEntrySerializer(many=True))
+    @extend_schema(parameters=[PatientQuerySerializer], responses=FinanceEntrySerializer(many=True))
     @action(detail=False, url_path="owed")
     def list_owed_entries(self, request: Request) -> Response:
         """The pending income of one patient."""
-        filters = parse_input(PatientFilterSerializer, request.query_params)
+        filters = parse_input(PatientQuerySerializer, request.query_params)
         return Response(serialize_entries(get_receivable_entries().filter(**filters)))
 
     def perform_create(self, serializer: BaseSerializer[FinanceEntry]) -> None:

@@ -12,14 +12,13 @@ from rest_framework.serializers import BaseSerializer
 
 from enquadre.core.downloads import PDF_MEDIA_TYPE, build_download_response, describe_download
 from enquadre.core.pagination import NewestFirstPagination
-from enquadre.core.serializers import parse_input
+from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import PartialUpdateMixin, RepeatableCreateMixin, RepeatableDestroyMixin
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.finances.months import get_month_range
 from enquadre.finances.payments import settle_entries, undo_payment, update_payment
 from enquadre.finances.resources import publish_finance_changes
 from enquadre.finances.serializers.entries import FinanceEntrySerializer, serialize_entries
-from enquadre.finances.serializers.fields import PatientFilterSerializer
 from enquadre.finances.serializers.payments import (
     NewPaymentSerializer,
     PatientPaymentSerializer,
@@ -46,10 +45,10 @@ class PaymentViewSet(
     def get_serializer_class(self) -> type[BaseSerializer[Payment]]:
         return NewPaymentSerializer if self.action == "create" else PaymentSerializer
 
-    @extend_schema(parameters=[PatientFilterSerializer], responses=PatientPaymentSerializer(many=True))
+    @extend_schema(parameters=[PatientQuerySerializer], responses=PatientPaymentSerializer(many=True))
     def list(self, request: Request) -> Response:
         """The payments of one patient, newest first."""
-        payments = self.get_queryset().filter(**parse_input(PatientFilterSerializer, request.query_params))
+        payments = self.get_queryset().filter(**parse_input(PatientQuerySerializer, request.query_params))
         # Subqueries are evaluated only for the rows of the page; a join would sum the whole history.
         entries = FinanceEntry.objects.filter(payment=OuterRef("id")).values("payment")
         rows = payments.values(

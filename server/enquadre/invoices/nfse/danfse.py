@@ -6,8 +6,9 @@ from decimal import Decimal
 
 import segno
 from babel.numbers import format_currency
-from stdnum.br import cnpj, cpf
+from stdnum.br import cnpj
 
+from enquadre.core.formatting import format_cpf, format_numeric_date
 from enquadre.core.pdf import render_pdf
 from enquadre.invoices.choices import InvoiceState
 from enquadre.invoices.models import Invoice
@@ -26,7 +27,7 @@ def _format_percent(text: str) -> str:
 
 
 def _format_date(text: str) -> str:
-    return f"{date.fromisoformat(text):%d/%m/%Y}"
+    return format_numeric_date(date.fromisoformat(text))
 
 
 def _format_time(text: str) -> str:
@@ -42,7 +43,7 @@ FIELDS: dict[str, tuple[str, Callable[[str], str]]] = {
     "dps_series": (f"{DPS}/serie", str),
     "dps_issued_at": (f"{DPS}/dhEmi", _format_time),
     "issuer_name": ("emit/xNome", str),
-    "issuer_cpf": ("emit/CPF", cpf.format),
+    "issuer_cpf": ("emit/CPF", format_cpf),
     "issuer_cnpj": ("emit/CNPJ", cnpj.format),
     "issuer_registration": ("emit/IM", str),
     "issuer_phone": ("emit/fone", str),
@@ -56,9 +57,9 @@ FIELDS: dict[str, tuple[str, Callable[[str], str]]] = {
     "simples_option": (f"{DPS}/prest/regTrib/opSimpNac", str),
     "special_regime": (f"{DPS}/prest/regTrib/regEspTrib", str),
     "customer_name": (f"{DPS}/toma/xNome", str),
-    "customer_cpf": (f"{DPS}/toma/CPF", cpf.format),
+    "customer_cpf": (f"{DPS}/toma/CPF", format_cpf),
     "recipient_name": (f"{DPS}/dest/xNome", str),
-    "recipient_cpf": (f"{DPS}/dest/CPF", cpf.format),
+    "recipient_cpf": (f"{DPS}/dest/CPF", format_cpf),
     "national_code": (f"{DPS}/serv/cServ/cTribNac", str),
     "national_code_name": ("xTribNac", str),
     "municipal_code": (f"{DPS}/serv/cServ/cTribMun", str),

@@ -2,8 +2,6 @@ import uuid
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from enquadre.accounts.models import Account
@@ -12,6 +10,7 @@ from enquadre.finances.models import Payment
 from enquadre.invoices.models import Invoice
 from enquadre.invoices.tests.payments import GUARDIAN_FIELDS, create_payment
 from test.concurrency import run_concurrently
+from test.database import capture_queries
 from test.factories.certificates import CertificateFactory
 from test.factories.finances import FinanceEntryFactory, SettledEntryFactory
 from test.factories.invoices import TaxSettingsFactory
@@ -212,7 +211,7 @@ def test_selection_above_limit_is_refused(api_client):
 def test_query_count_does_not_grow_with_payments(api_client, issue_documents):
     def count_queries(payment_count):
         payments = [create_payment() for _ in range(payment_count)]
-        with CaptureQueriesContext(connection) as queries:
+        with capture_queries() as queries:
             api_client.get("/uncovered-payments")
             file_id = issue_documents(payments, "health_receipt").json()["invoices"][0]["receipt_file"]
             for path in ["/invoices", "/receipt-files", f"/receipt-files/{file_id}"]:

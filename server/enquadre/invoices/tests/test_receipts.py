@@ -1,9 +1,7 @@
 import uuid
 from smtplib import SMTPServerDisconnected
-from unittest.mock import Mock
 
 import pytest
-from django.core.mail import EmailMessage
 
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.invoices.models import Invoice, ReceiptFile
@@ -22,6 +20,7 @@ from test.factories.finances import (
 )
 from test.factories.invoices import PATIENT_CPF, IssuedNfseFactory
 from test.factories.patients import PatientFactory
+from test.mail import fail_mail
 
 DESCRIPTION_INDEX = 5
 
@@ -205,10 +204,9 @@ def test_email_requires_saved_accountant(email_file):
     assert email_file("accountant").status_code == 409
 
 
-def test_smtp_failure_is_reported(email_file, monkeypatch):
-    monkeypatch.setattr(EmailMessage, "send", Mock(side_effect=SMTPServerDisconnected))
-
-    response = email_file("owner")
+def test_smtp_failure_is_reported(email_file):
+    with fail_mail(SMTPServerDisconnected()):
+        response = email_file("owner")
 
     assert (response.json()["code"], ReceiptFile.objects.get().exported_at) == ("receipt_email_failed", None)
 

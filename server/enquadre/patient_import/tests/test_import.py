@@ -2,8 +2,6 @@ from datetime import date
 from decimal import Decimal
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from hypothesis import HealthCheck, given, settings, strategies
 
 from enquadre.core.account_scope import activate_account_scope
@@ -12,6 +10,7 @@ from enquadre.patient_import.rows import RowParser
 from enquadre.patient_import.tests.uploads import import_file, preview_file, read_sample
 from enquadre.patients.models import Patient
 from test.concurrency import run_concurrently
+from test.database import capture_queries
 from test.factories.patients import PatientFactory
 
 PATIENTS_CSV = read_sample("patients.csv")
@@ -173,7 +172,7 @@ def test_mapping_that_does_not_fit_is_refused(api_client, mapping):
 def test_query_count_does_not_grow_with_rows(api_client):
     def count_queries(row_count):
         rows = "".join(f"\nAna {row_count} {index};11987654321" for index in range(row_count))
-        with CaptureQueriesContext(connection) as queries:
+        with capture_queries() as queries:
             import_file(api_client, f"Nome;Telefone{rows}")
         return len(queries)
 

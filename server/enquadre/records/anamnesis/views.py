@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
-from enquadre.core.serializers import parse_input
+from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import RepeatableCreateMixin
 from enquadre.patient_links.models import LinkPurpose, PatientLink
 from enquadre.patient_links.views import PatientLinkView
@@ -15,7 +15,6 @@ from enquadre.records.anamnesis.forms import FORM_CLASSES, AnamnesisForm
 from enquadre.records.anamnesis.serializers import AnamnesisSerializer
 from enquadre.records.anamnesis.services import save_answers, send_anamnesis
 from enquadre.records.models import Anamnesis, AnamnesisKind
-from enquadre.records.serializers import PatientQuerySerializer
 
 
 class AnamnesisViewSet(RepeatableCreateMixin[Anamnesis]):

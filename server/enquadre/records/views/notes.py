@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
-from enquadre.core.serializers import parse_input
+from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import RepeatableCreateMixin
 from enquadre.records import queries, serializers
 from enquadre.records.models import ProgressNote
@@ -24,9 +24,9 @@ class NoteViewSet(RepeatableCreateMixin[ProgressNote]):
     serializer_class = serializers.ProgressNoteSerializer
     pagination_class = NotePagination
 
-    @extend_schema(parameters=[serializers.PatientQuerySerializer])
+    @extend_schema(parameters=[PatientQuerySerializer])
     def list(self, request: Request) -> Response:
-        filters = parse_input(serializers.PatientQuerySerializer, request.query_params)
+        filters = parse_input(PatientQuerySerializer, request.query_params)
         notes = self.paginate_queryset(self.get_queryset().filter(**filters).defer("transcript"))
         return self.get_paginated_response(self.get_serializer(notes, many=True).data)
 

@@ -7,11 +7,11 @@ from django.db import transaction
 
 from enquadre.accounts.models import Account
 from enquadre.accounts.passwords.links import build_password_url, send_invitation
-from enquadre.core.mail import is_mail_available
+from enquadre.core.mail import DeliveryOutcome, is_mail_available
 
 
 class Command(BaseCommand):
-    help = "Create an account with an active subscription, and e-mail its owner a link to set her password."
+    help = "Create an account with an active subscription, and e-mail its owner a link to set the password."
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("email")
@@ -42,10 +42,7 @@ class Command(BaseCommand):
                 f"EMAIL_HOST is not set. Give the owner this link: {build_password_url(account)}"
             )
             return
-        try:
-            send_invitation(account)
-        except OSError as error:
-            raise CommandError(
-                f"No account was created: EMAIL_HOST did not accept the e-mail: {error}"
-            ) from error
+        outcome = send_invitation(account)
+        if outcome != DeliveryOutcome.SENT:
+            raise CommandError(f"No account was created: EMAIL_HOST answered with outcome={outcome}")
         self.stdout.write(f"Created {account.owner_email} and sent the link to set the password.")
