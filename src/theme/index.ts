@@ -1,3 +1,4 @@
+export * from './fontScale';
 export * from './palettes';
 export * from './tokens';
 export * from './usePalette';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { FONT_FAMILY, TEXT_VARIANTS } from '@/theme';
+import { FONT_FAMILY, MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '@/theme';
 
 import { Typography } from './Typography';
 
@@ -16,8 +16,6 @@ type SplitTitleProps = {
 };
 
 const SERIF_SCALE = 1.12;
-// Titles are already large; at the full system scale a single word would not fit a line.
-const MAX_FONT_SCALE = 1.4;
 
 export function SplitTitle({
   text,
@@ -36,7 +34,7 @@ export function SplitTitle({
       role="heading"
       variant={variant}
       isCentered={isCentered}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
     >
       {sansPart}
       {serifPart ? <Text style={serifStyle}>{separator + serifPart}</Text> : null}

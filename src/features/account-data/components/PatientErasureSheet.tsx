@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Banner } from '@/components/ui/Banner';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Patient } from '@/features/patients/queries';
@@ -11,7 +12,6 @@ import { useServerQuery } from '@/sync/useServerQuery';
 import { getFirstName } from '@/utils/text';
 
 import { currentExportQuery } from '../queries';
-import { FactRow } from './FactRow';
 
 type PatientErasureSheetProps = { patient: Patient; onClose: (isConfirmed?: boolean) => void };
 
@@ -23,13 +23,13 @@ export function PatientErasureSheet({ patient, onClose }: PatientErasureSheetPro
     <BottomSheet title={t('erasure.title', { name: getFirstName(patient.name) })} onDismiss={onClose}>
       <Banner tone="warning" icon="library-outline" message={t('erasure.retention')} />
       <RowGroup>
-        <FactRow
+        <InfoRow
           icon="trash-outline"
           tone="danger"
           title={t('erasure.erased.title')}
           text={t('erasure.erased.text')}
         />
-        <FactRow icon="receipt-outline" title={t('erasure.kept.title')} text={t('erasure.kept.text')} />
+        <InfoRow icon="receipt-outline" title={t('erasure.kept.title')} text={t('erasure.kept.text')} />
       </RowGroup>
       {hasExport && <Banner tone="neutral" icon="download-outline" message={t('erasure.exportNote')} />}
       <SwitchRow label={t('erasure.acknowledge')} value={isAcknowledged} onChange={setIsAcknowledged} />

@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useToast } from '@/components/overlays/ToastProvider';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SplitTitle } from '@/components/ui/SplitTitle';
 import { Typography } from '@/components/ui/Typography';
@@ -19,7 +20,6 @@ import { useAccount } from '@/sync/useAccount';
 import { playCommitHaptic } from '@/utils/haptics';
 
 import { DeletionCountdownCard } from '../components/DeletionCountdownCard';
-import { FactRow } from '../components/FactRow';
 import { usePasswordPrompt } from '../usePasswordPrompt';
 
 const EFFECTS = [
@@ -67,7 +67,7 @@ export function AccountDeletionScreen({ navigation }: ScreenProps<'AccountDeleti
         </Card>
         <RowGroup label={t('deletion.effects.label')}>
           {EFFECTS.map(({ key, ...appearance }) => (
-            <FactRow key={key} {...appearance} title={t(`${key}.title`)} text={t(`${key}.text`)} />
+            <InfoRow key={key} {...appearance} title={t(`${key}.title`)} text={t(`${key}.text`)} />
           ))}
         </RowGroup>
         <Typography variant="secondary" isCentered>

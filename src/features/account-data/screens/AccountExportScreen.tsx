@@ -11,6 +11,7 @@ import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/services/Services';
@@ -18,7 +19,6 @@ import { useSyncClient } from '@/sync/SyncClient';
 import { useServerQuery } from '@/sync/useServerQuery';
 
 import { ExportStatusCard } from '../components/ExportStatusCard';
-import { FactRow } from '../components/FactRow';
 import { currentExportQuery } from '../queries';
 import { usePasswordPrompt } from '../usePasswordPrompt';
 
@@ -65,7 +65,7 @@ export function AccountExportScreen(): ReactNode {
               <ExportStatusCard accountExport={data.export} />
               <RowGroup label={t('export.contents.label')}>
                 {CONTENTS.map(({ key, icon }) => (
-                  <FactRow key={key} icon={icon} title={t(`${key}.title`)} text={t(`${key}.text`)} />
+                  <InfoRow key={key} icon={icon} title={t(`${key}.title`)} text={t(`${key}.text`)} />
                 ))}
               </RowGroup>
               <Typography variant="secondary" isCentered selectable>

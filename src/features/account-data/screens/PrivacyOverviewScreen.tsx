@@ -6,11 +6,10 @@ import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconAvatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ScreenProps } from '@/routes';
-
-import { FactRow } from '../components/FactRow';
 
 const SECTIONS = [
   {
@@ -44,7 +43,7 @@ export function PrivacyOverviewScreen({ navigation }: ScreenProps<'Privacy'>): R
         {SECTIONS.map(({ labelKey, facts }) => (
           <RowGroup key={labelKey} label={t(labelKey)}>
             {facts.map(({ key, icon }) => (
-              <FactRow key={key} icon={icon} title={t(`${key}.title`)} text={t(`${key}.text`)} />
+              <InfoRow key={key} icon={icon} title={t(`${key}.title`)} text={t(`${key}.text`)} />
             ))}
           </RowGroup>
         ))}

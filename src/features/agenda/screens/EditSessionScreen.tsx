@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormScreen, SUBMIT_CANCELLED } from '@/components/forms/FormScreen';
-import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { PersonCard } from '@/components/ui/PersonCard';
 import { usePatient } from '@/features/patients/queries';
 import { editSessionWrite } from '@/features/scheduling/bookingWrites';
 import type { Session } from '@/features/scheduling/queries';
@@ -74,15 +72,7 @@ function EditSessionForm({
       successMessage={t('common:saved')}
       onSubmit={saveChanges}
     >
-      {patient && (
-        <RowGroup>
-          <ListRow
-            title={patient.name}
-            subtitle={calendar.formatInstant(session.start)}
-            leading={<Avatar name={patient.name} />}
-          />
-        </RowGroup>
-      )}
+      {patient && <PersonCard name={patient.name} subtitle={calendar.formatInstant(session.start)} />}
       <SessionFields form={form} />
       <ScheduleWarnings preview={preview} />
     </FormScreen>

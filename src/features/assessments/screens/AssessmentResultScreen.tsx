@@ -10,10 +10,8 @@ import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { PersonCard } from '@/components/ui/PersonCard';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
@@ -66,13 +64,10 @@ function ResultDetails({ scale, result }: { scale: Scale; result: AssessmentResu
     <>
       {patient && (
         <>
-          <RowGroup>
-            <ListRow
-              title={patient.name}
-              subtitle={t(`result.answered.${result.source}`, { time: toLocal(result.taken_at).time })}
-              leading={<Avatar name={patient.name} />}
-            />
-          </RowGroup>
+          <PersonCard
+            name={patient.name}
+            subtitle={t(`result.answered.${result.source}`, { time: toLocal(result.taken_at).time })}
+          />
           <RiskFlagBanner patient={patient} />
         </>
       )}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconAvatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 
 const RULES = [
@@ -16,11 +15,11 @@ export function SyncRules(): ReactNode {
   return (
     <RowGroup label={t('rules.title')}>
       {RULES.map(({ name, icon }) => (
-        <ListRow
+        <InfoRow
           key={name}
+          icon={icon}
           title={t(`rules.${name}.title`)}
-          subtitle={t(`rules.${name}.description`)}
-          leading={<IconAvatar icon={icon} />}
+          text={t(`rules.${name}.description`)}
         />
       ))}
     </RowGroup>

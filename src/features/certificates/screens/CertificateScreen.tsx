@@ -9,10 +9,9 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { IconAvatar } from '@/components/ui/Avatar';
 import { CircleButton } from '@/components/ui/CircleButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
@@ -69,11 +68,11 @@ export function CertificateScreen({ navigation }: ScreenProps<'Certificate'>): R
               )}
               <RowGroup label={t('uses.title')}>
                 {USES.map(({ name, icon }) => (
-                  <ListRow
+                  <InfoRow
                     key={name}
+                    icon={icon}
                     title={t(`uses.${name}.title`)}
-                    subtitle={t(`uses.${name}.description`)}
-                    leading={<IconAvatar icon={icon} />}
+                    text={t(`uses.${name}.description`)}
                   />
                 ))}
               </RowGroup>

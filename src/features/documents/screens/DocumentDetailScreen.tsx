@@ -7,10 +7,8 @@ import { SyncBanner } from '@/components/data/SyncBanner';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Avatar } from '@/components/ui/Avatar';
 import { CircleButton } from '@/components/ui/CircleButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { PersonCard } from '@/components/ui/PersonCard';
 import { type Patient, usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
@@ -50,14 +48,11 @@ function DocumentDetail({ document, patient, onRefresh }: DocumentDetailProps): 
       <ScreenContent key={document.state} onRefresh={onRefresh}>
         {isDraft && <StepProgress step="preview" />}
         <SyncBanner />
-        <RowGroup>
-          <ListRow
-            title={patient.name}
-            leading={<Avatar name={patient.name} />}
-            subtitle={<DocumentStatusChip documentId={document.id} status={document.status} />}
-            onPress={openRecord}
-          />
-        </RowGroup>
+        <PersonCard
+          name={patient.name}
+          subtitle={<DocumentStatusChip documentId={document.id} status={document.status} />}
+          onPress={openRecord}
+        />
         <EvidenceCard document={document} />
         <DeliveryCard document={document} />
         <SignatureKindCard document={document} />

@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { readBody } from '@/api/client';
 import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { PersonCard } from '@/components/ui/PersonCard';
 import { type Patient, usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useSyncClient } from '@/sync/SyncClient';
@@ -59,13 +57,10 @@ function NewDocumentForm({
       onSubmitted={onCreated}
     >
       <StepProgress step="details" />
-      <RowGroup>
-        <ListRow
-          title={patient.name}
-          subtitle={patient.guardian_name && t('guardianSigns', { name: patient.guardian_name })}
-          leading={<Avatar name={patient.name} />}
-        />
-      </RowGroup>
+      <PersonCard
+        name={patient.name}
+        subtitle={patient.guardian_name && t('guardianSigns', { name: patient.guardian_name })}
+      />
       <PrefillFields form={form} prefillForm={prefillForm} />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PendingSyncChip } from '@/components/data/PendingSyncChip';
+import { AmountLine } from '@/components/ui/AmountLine';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -33,14 +34,7 @@ export function AmountRow({
     <Row gap="md">
       {leading}
       <Touchable onPress={() => onPress()} style={styles.content}>
-        <Row gap="sm" align="flex-start" justify="space-between">
-          <Typography variant="rowTitle" numberOfLines={2} style={styles.title}>
-            {title}
-          </Typography>
-          <Typography variant="rowTitle" style={styles.amount}>
-            {formatCents(cents)}
-          </Typography>
-        </Row>
+        <AmountLine title={title} amountText={formatCents(cents)} />
         <Row wraps justify="space-between" style={styles.details}>
           <Typography variant="secondary">{subtitle}</Typography>
           {note && (
@@ -67,7 +61,5 @@ const styles = StyleSheet.create({
     minHeight: SIZE.button,
     paddingVertical: SPACING.sm + 2,
   },
-  title: { flex: 1, minWidth: 0 },
   details: { columnGap: SPACING.sm },
-  amount: { flexShrink: 0, maxWidth: '65%', textAlign: 'right' },
 });

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { AmountLine } from '@/components/ui/AmountLine';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Touchable } from '@/components/ui/Touchable';
-import { Typography } from '@/components/ui/Typography';
 import { useAccount } from '@/sync/useAccount';
 
 import { sortEntries } from '../entries';
@@ -26,20 +24,15 @@ export function EntryChecklist({ entries, selectedIds, onChange }: EntryChecklis
       {sortEntries(entries).map((entry) => {
         const isSelected = selectedIds.includes(entry.id);
         return (
-          <Touchable
+          <CheckboxRow
             key={entry.id}
-            role="checkbox"
-            aria-checked={isSelected}
-            onPress={() =>
+            isSelected={isSelected}
+            onToggle={() =>
               onChange(isSelected ? selectedIds.filter((id) => id !== entry.id) : [...selectedIds, entry.id])
             }
           >
-            <ListRow
-              title={describeEntry(entry, timeZone)}
-              leading={<Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} />}
-              trailing={<Typography>{formatAmount(entry.amount)}</Typography>}
-            />
-          </Touchable>
+            <AmountLine title={describeEntry(entry, timeZone)} amountText={formatAmount(entry.amount)} />
+          </CheckboxRow>
         );
       })}
     </RowGroup>

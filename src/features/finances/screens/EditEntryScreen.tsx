@@ -8,11 +8,9 @@ import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { useToast } from '@/components/overlays/ToastProvider';
 import { useDialogs } from '@/components/overlays/useDialogs';
-import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { CircleButton } from '@/components/ui/CircleButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { PersonCard } from '@/components/ui/PersonCard';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
@@ -93,14 +91,11 @@ function EditEntryForm({
     >
       {isLocked && <Banner tone="info" icon="lock-closed-outline" message={t('errors.payment_locked')} />}
       {patient && (hasSource || isLocked) && (
-        <RowGroup>
-          <ListRow
-            title={patient.name}
-            subtitle={joinDetails(describeService(entry, timeZone), isLocked && formatAmount(entry.amount))}
-            leading={<Avatar name={patient.name} />}
-            onPress={() => navigation.navigate('PatientRecord', { patientId: patient.id, tab: 'finances' })}
-          />
-        </RowGroup>
+        <PersonCard
+          name={patient.name}
+          subtitle={joinDetails(describeService(entry, timeZone), isLocked && formatAmount(entry.amount))}
+          onPress={() => navigation.navigate('PatientRecord', { patientId: patient.id, tab: 'finances' })}
+        />
       )}
       <EntryFields form={form} hasSource={hasSource} isLocked={isLocked} />
       {entry.payment && !isLocked && <SharedPaymentNote paymentId={entry.payment.id} />}

@@ -6,9 +6,8 @@ import { useServerAction } from '@/components/data/useServerAction';
 import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { IconAvatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow } from '@/components/ui/ListRow';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
 import { useServices } from '@/services/Services';
@@ -68,11 +67,11 @@ export function FileStep({ onRead }: { onRead: (spreadsheet: Spreadsheet) => voi
         </Typography>
         <RowGroup label={t('file.tipsTitle')}>
           {TIPS.map(({ name, icon }) => (
-            <ListRow
+            <InfoRow
               key={name}
+              icon={icon}
               title={t(`file.tips.${name}.title`)}
-              subtitle={t(`file.tips.${name}.description`)}
-              leading={<IconAvatar icon={icon} />}
+              text={t(`file.tips.${name}.description`)}
             />
           ))}
         </RowGroup>

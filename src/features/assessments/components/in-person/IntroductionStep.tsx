@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { IconAvatar } from '@/components/ui/Avatar';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SplitTitle } from '@/components/ui/SplitTitle';
 import { Typography } from '@/components/ui/Typography';
@@ -23,15 +22,17 @@ export function IntroductionStep({ scale, onStart }: { scale: Scale; onStart: ()
         <BrandMark />
         <SplitTitle text={t('inPerson.title')} />
         <RowGroup>
-          <ListRow
-            leading={<IconAvatar icon="time-outline" tone="info" />}
+          <InfoRow
+            icon="time-outline"
+            tone="info"
             title={t('inPerson.duration', { minutes: scale.duration_minutes })}
-            subtitle={t('inPerson.durationDetail', { count: scale.items.length })}
+            text={t('inPerson.durationDetail', { count: scale.items.length })}
           />
-          <ListRow
-            leading={<IconAvatar icon="leaf-outline" tone="success" />}
+          <InfoRow
+            icon="leaf-outline"
+            tone="success"
             title={t('inPerson.reassurance')}
-            subtitle={t('inPerson.reassuranceDetail')}
+            text={t('inPerson.reassuranceDetail')}
           />
         </RowGroup>
         {scale.instructions !== '' && (

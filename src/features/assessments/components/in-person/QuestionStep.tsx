@@ -6,8 +6,8 @@ import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CircleButton } from '@/components/ui/CircleButton';
-import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
+import { StepProgressBar } from '@/components/ui/StepProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { SPACING } from '@/theme';
 import { joinDetails } from '@/utils/text';
@@ -64,10 +64,11 @@ export function QuestionStep({ items, answers, isSaving, onChange, onFinish }: Q
   return (
     <>
       <ScreenContent key={item.id}>
-        <Typography variant="label">
-          {joinDetails(position, !item.is_scored && t('inPerson.optional'))}
-        </Typography>
-        <SegmentedProgressBar label={position} progress={(index + 1) / items.length} />
+        <StepProgressBar
+          label={joinDetails(position, !item.is_scored && t('inPerson.optional'))}
+          stepNumber={index + 1}
+          stepCount={items.length}
+        />
         <Question
           item={item}
           value={answers[item.id]}

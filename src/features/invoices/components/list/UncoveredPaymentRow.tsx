@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/client';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Touchable } from '@/components/ui/Touchable';
+import { AmountLine } from '@/components/ui/AmountLine';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { formatAmount } from '@/features/finances/entryTexts';
 import { usePatient } from '@/features/patients/queries';
@@ -32,38 +32,21 @@ export function UncoveredPaymentRow({ payment, isSelected, onToggle }: Uncovered
   const patient = usePatient(payment.patient ?? undefined).data;
   const sessionsText = payment.session_count > 0 && t('list.sessionCount', { count: payment.session_count });
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
-      <Row gap="md" style={styles.row}>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={isSelected ? 'text' : 'textSecondary'}
-        />
-        <Column isFlexible>
-          <Row gap="md" align="flex-start" justify="space-between">
-            <Typography variant="rowTitle">
-              {payment.patient ? patient?.name : t('list.otherIncome')}
-            </Typography>
-            <Typography variant="rowTitle" style={styles.amount}>
-              {formatAmount(payment.amount)}
-            </Typography>
-          </Row>
-          <Row wraps justify="space-between" style={styles.details}>
-            <Typography variant="secondary">
-              {joinDetails(formatShortDate(payment.date), sessionsText)}
-            </Typography>
-            <Typography variant="secondary" color="warning">
-              {t(`list.missing.${getMissingKind(payment)}`)}
-            </Typography>
-          </Row>
-        </Column>
+    <CheckboxRow isSelected={isSelected} onToggle={onToggle}>
+      <AmountLine
+        title={payment.patient ? (patient?.name ?? '') : t('list.otherIncome')}
+        amountText={formatAmount(payment.amount)}
+      />
+      <Row wraps justify="space-between" style={styles.details}>
+        <Typography variant="secondary">
+          {joinDetails(formatShortDate(payment.date), sessionsText)}
+        </Typography>
+        <Typography variant="secondary" color="warning">
+          {t(`list.missing.${getMissingKind(payment)}`)}
+        </Typography>
       </Row>
-    </Touchable>
+    </CheckboxRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md },
-  amount: { flexShrink: 0 },
-  details: { columnGap: SPACING.sm },
-});
+const styles = StyleSheet.create({ details: { columnGap: SPACING.sm } });

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconAvatar } from '@/components/ui/Avatar';
-import type { IconName } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Typography } from '@/components/ui/Typography';
 import { SPACING, type Tone } from '@/theme';
 
-type FactRowProps = { icon: IconName; tone?: Tone; title: string; text: string };
+import { IconAvatar } from './Avatar';
+import type { IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Typography } from './Typography';
 
-/** A row of a `RowGroup` whose text takes several lines, so its icon stays beside the title. */
-export function FactRow({ icon, tone, title, text }: FactRowProps): ReactNode {
+type InfoRowProps = { icon: IconName; tone?: Tone; title: string; text: string };
+
+/** An explanation in a `RowGroup`. Its text takes several lines, so its icon stays beside the title. */
+export function InfoRow({ icon, tone, title, text }: InfoRowProps): ReactNode {
   return (
     <Row accessible align="flex-start" gap="md" style={styles.row}>
       <IconAvatar icon={icon} tone={tone} />
