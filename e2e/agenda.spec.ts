@@ -11,6 +11,7 @@ import {
 } from './support/actions';
 import { getInstantInHours, getLocalDate, getLocalTime, HOUR_MS } from './support/dates';
 import { createPhoneNumber, expect, openApp, runScans, test, type TestAccount } from './support/fixtures';
+import { openChat } from './support/patientPages';
 
 function listSessions(account: TestAccount) {
   return account.callApi(
@@ -47,12 +48,6 @@ async function openSession(
   await openAgendaDate(page, session.start);
   await getButton(page, /Marina/).click();
   return { patient, session };
-}
-
-async function openChat(page: Page, phone: string) {
-  const chat = await page.context().newPage();
-  await chat.goto(`/dev/whatsapp/${phone}`);
-  return chat;
 }
 
 test('a new user books a series, and sees the patient confirm without a refresh', async ({

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getText, openAgendaDate, selectTab } from './support/actions';
+import { getButton, getText, openAgendaDate, openRecord } from './support/actions';
 import { getInstantInHours } from './support/dates';
 import { createAccount, expect, openApp, test, type TestAccount } from './support/fixtures';
+import { openPatientPage, openWhatsAppLink } from './support/patientPages';
 
 const GAD7_ANSWERS = { 1: 2, 2: 2, 3: 2, 4: 2, 5: 2, 6: 1, 7: 1 };
 
@@ -16,12 +17,6 @@ function buildResultBody(patientId: string) {
     answers: GAD7_ANSWERS,
     taken_at: getInstantInHours(-240),
   };
-}
-
-async function openAssessments(page: Page) {
-  await selectTab(page, 'Patients');
-  await getButton(page, /Marina/).click();
-  await selectTab(page, 'Assessments');
 }
 
 async function answerGad7InPerson(page: Page) {
@@ -49,9 +44,7 @@ async function submitPhq9Page(linkPage: Page, item9Answer: string) {
 async function openPhq9Link(page: Page, account: TestAccount, patientId: string) {
   const body = { id: randomUUID(), patient: patientId, scale_id: 'phq9', sends_on_whatsapp: false };
   const { url } = await account.callApi('POST', '/assessments/invitations', body);
-  const linkPage = await page.context().newPage();
-  await linkPage.goto(url);
-  return linkPage;
+  return openPatientPage(page, url);
 }
 
 test('the Basic plan shows the lock, and the API refuses a result', async ({ page, request }) => {
@@ -59,7 +52,7 @@ test('the Basic plan shows the lock, and the API refuses a result', async ({ pag
   const patient = await account.createPatient();
   await openApp(page, account);
 
-  await openAssessments(page);
+  await openRecord(page, 'Marina', 'Assessments');
   const response = await request.post('/assessment-results', {
     data: buildResultBody(patient.id),
     headers: { Authorization: `Token ${account.token}` },
@@ -69,18 +62,16 @@ test('the Basic plan shows the lock, and the API refuses a result', async ({ pag
   expect(response.status()).toBe(403);
 });
 
-test('a scale sent on WhatsApp appears scored without a refresh', async ({ page, context, account }) => {
+test('a scale sent on WhatsApp appears scored without a refresh', async ({ page, account }) => {
   const patient = await account.createPatient();
   await openApp(page, account);
-  await openAssessments(page);
+  await openRecord(page, 'Marina', 'Assessments');
   await getButton(page, 'Apply a scale').click();
   await getButton(page, 'Send a link').click();
   await getButton(page, /WhatsApp/).click();
   await expect(getButton(page, /^PHQ-9.*Sent/)).toBeVisible();
 
-  const linkPage = await context.newPage();
-  await linkPage.goto(`/dev/whatsapp/${patient.phone}`);
-  await linkPage.goto((await linkPage.getByRole('link', { name: 'Open link' }).getAttribute('href'))!);
+  const linkPage = await openWhatsAppLink(page, patient.phone);
   await submitPhq9Page(linkPage, 'Not at all');
 
   await expect(getButton(page, /^8 of 27.*by link.*Mild/)).toBeVisible();
@@ -90,7 +81,7 @@ test('a scale filled in person shows the change since the last result', async ({
   const patient = await account.createPatient();
   await account.callApi('POST', '/assessment-results', buildResultBody(patient.id));
   await openApp(page, account);
-  await openAssessments(page);
+  await openRecord(page, 'Marina', 'Assessments');
 
   await answerGad7InPerson(page);
   await getButton(page, 'Leave the questionnaire').click();
@@ -102,7 +93,7 @@ test('a scale filled in person shows the change since the last result', async ({
 test('a scale filled offline is scored once the connection returns', async ({ page, context, account }) => {
   await account.createPatient();
   await openApp(page, account);
-  await openAssessments(page);
+  await openRecord(page, 'Marina', 'Assessments');
   await expect(getText(page, 'No results yet')).toBeVisible();
   await context.setOffline(true);
   await answerGad7InPerson(page);
@@ -155,7 +146,7 @@ test.describe('while a session is being recorded', () => {
     await getButton(page, 'Start recording').click();
     await getButton(page, 'I have written consent').click();
     await getButton(page, 'Keep recording and go back').click();
-    await openAssessments(page);
+    await openRecord(page, 'Marina', 'Assessments');
     await answerGad7InPerson(page);
 
     await getButton(page, /Back to the recording/).click();

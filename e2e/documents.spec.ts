@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, selectTab } from './support/actions';
+import { getButton, getField, getText, selectOption, selectTab } from './support/actions';
 import { getInstantInHours, getLocalDate, getLocalTime } from './support/dates';
 import { CERTIFICATE_PASSWORD, pickCertificateFile, sendContract } from './support/documents';
 import { expect, openApp, test, type TestAccount } from './support/fixtures';
+import { openPatientPage, openWhatsAppLink } from './support/patientPages';
 import { extractPdfText, waitForDownload } from './support/pdf';
 
 async function openDocumentsScreen(page: Page, account: TestAccount) {
@@ -17,28 +18,13 @@ async function openDocumentsScreen(page: Page, account: TestAccount) {
 
 async function startDocument(page: Page, templateName: string) {
   await getButton(page, templateName).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /Marina/ })
-    .click();
+  await selectOption(page, 'Marina');
   await getField(page, 'City').fill('Recife');
 }
 
 async function sendOnWhatsApp(page: Page, buttonName: string) {
   await getButton(page, buttonName).click();
   await getButton(page, /Send on WhatsApp/).click();
-}
-
-async function openPatientPage(page: Page, url: string) {
-  const patientPage = await page.context().newPage();
-  await patientPage.goto(url);
-  return patientPage;
-}
-
-async function openWhatsAppLink(page: Page, phone: string, messageText = 'read and sign') {
-  const patientPage = await openPatientPage(page, `/dev/whatsapp/${phone}`);
-  await patientPage.getByRole('article').filter({ hasText: messageText }).getByRole('link').click();
-  return patientPage;
 }
 
 async function signDocument(patientPage: Page) {

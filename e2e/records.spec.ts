@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, pickDateTime, selectTab } from './support/actions';
+import { getButton, getField, getText, openRecord, pickDateTime, selectTab } from './support/actions';
 import { getInstantInHours } from './support/dates';
 import { expect, openApp, test, type TestAccount } from './support/fixtures';
+import { openWhatsAppLink } from './support/patientPages';
 import { extractPdfText, waitForDownload } from './support/pdf';
 
 function createNote(account: TestAccount, fields: { patient: string; complaint: string }) {
@@ -17,12 +18,6 @@ function createNote(account: TestAccount, fields: { patient: string; complaint: 
   });
 }
 
-async function openRecord(page: Page, account: TestAccount) {
-  await openApp(page, account);
-  await selectTab(page, 'Patients');
-  await getButton(page, /Marina Albuquerque/).click();
-}
-
 async function writeNote(page: Page, complaint: string, clinicalDate?: string) {
   await getButton(page, 'Write a note').click();
   await getField(page, 'Main complaint').fill(complaint);
@@ -32,20 +27,15 @@ async function writeNote(page: Page, complaint: string, clinicalDate?: string) {
   await getButton(page, 'Save to the record').click();
 }
 
-test('an anamnesis link fills the record and then says that it was used', async ({
-  page,
-  context,
-  account,
-}) => {
+test('an anamnesis link fills the record and then says that it was used', async ({ page, account }) => {
   const patient = await account.createPatient();
-  await openRecord(page, account);
+  await openApp(page, account);
+  await openRecord(page, 'Marina');
   await selectTab(page, 'Anamnesis');
   await getButton(page, 'Send anamnesis link').click();
   await getButton(page, /Send on WhatsApp/).click();
   await expect(getText(page, /^Sent.* · expires in 7 days/)).toBeVisible();
-  const patientPage = await context.newPage();
-  await patientPage.goto(`/dev/whatsapp/${patient.phone}`);
-  await patientPage.getByRole('link', { name: 'Open link' }).click();
+  const patientPage = await openWhatsAppLink(page, patient.phone);
 
   await patientPage.getByLabel('What brings you to therapy?').fill('I cannot sleep before meetings.');
   await patientPage.getByLabel('What do you do for work or study?').press('Enter');
@@ -63,7 +53,8 @@ test("the exported PDF has the patient's two notes in date order", async ({ page
   await account.createPatient();
   const otherPatient = await account.createPatient({ name: 'Rafael Nogueira' });
   await createNote(account, { patient: otherPatient.id, complaint: 'Nota alheia' });
-  await openRecord(page, account);
+  await openApp(page, account);
+  await openRecord(page, 'Marina');
   await writeNote(page, 'Nota de março', '2026-03-10');
   await writeNote(page, 'Nota de fevereiro', '2026-02-03');
 
@@ -92,12 +83,14 @@ test("saving a started session's note marks it done", async ({ page, account }) 
 
 test('a draft survives a restart', async ({ page, account }) => {
   await account.createPatient();
-  await openRecord(page, account);
+  await openApp(page, account);
+  await openRecord(page, 'Marina');
   await getButton(page, 'Write a note').click();
   await getField(page, 'Observations').fill('Texto pela metade');
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/drafts/')));
 
-  await openRecord(page, account);
+  await openApp(page, account);
+  await openRecord(page, 'Marina');
   await getButton(page, 'Continue draft').click();
 
   await expect(getField(page, 'Observations')).toHaveValue('Texto pela metade');
@@ -125,7 +118,8 @@ test('neither text is lost when two devices edit one note', async ({ page, accou
     patient: (await account.createPatient()).id,
     complaint: 'Original',
   });
-  await openRecord(page, account);
+  await openApp(page, account);
+  await openRecord(page, 'Marina');
   await getButton(page, /Original/).click();
   await getButton(page, 'Edit note').click();
   await getField(page, 'Main complaint').fill('Texto do celular');

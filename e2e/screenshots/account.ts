@@ -1,12 +1,7 @@
 import { getButton, getField, selectTab } from '../support/actions';
-import { createAccount, openApp } from '../support/fixtures';
+import { openApp } from '../support/fixtures';
 import { waitForPasswordLink } from '../support/mail';
-import { test as screenshotTest } from '../support/screenshotFixtures';
-
-const test = screenshotTest.extend({
-  account: async ({ request, locale }, provide) =>
-    provide(await createAccount(request, { language: locale === 'pt-BR' ? locale : 'en' })),
-});
+import { test } from '../support/screenshotFixtures';
 
 test('password reset', async ({ page, request, account, t, captureScreen }) => {
   await page.goto('/');

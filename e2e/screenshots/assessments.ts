@@ -2,16 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, openAgendaDate, selectTab } from '../support/actions';
+import { getButton, openAgendaDate, openRecord } from '../support/actions';
 import { getInstantInHours } from '../support/dates';
-import { createAccount, openApp } from '../support/fixtures';
+import { openApp } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
 
-async function openAssessments(page: Page, t: (key: string) => string, patientName: string) {
-  await selectTab(page, t('tabs.patients'));
-  await page.getByRole('searchbox').fill(patientName);
-  await getButton(page, new RegExp(patientName)).click();
-  await selectTab(page, t('patientRecord:tabs.assessments'));
+function openAssessments(page: Page, t: (key: string) => string, patientName: string) {
+  return openRecord(page, patientName, t('patientRecord:tabs.assessments'));
 }
 
 /** Spreads `score` over the ten items of the K10. */
@@ -91,8 +88,7 @@ test('in person', async ({ page, context, account, t, captureScreen }) => {
   await captureScreen('assessments-offline');
 });
 
-test('patient page', async ({ page, request, locale, captureScreen }) => {
-  const account = await createAccount(request, { language: locale === 'pt-BR' ? 'pt-BR' : 'en' });
+test('patient page', async ({ page, account, captureScreen }) => {
   const patient = await account.createPatient();
   const body = { id: randomUUID(), patient: patient.id, scale_id: 'phq9', sends_on_whatsapp: false };
   await page.goto((await account.callApi('POST', '/assessments/invitations', body)).url);

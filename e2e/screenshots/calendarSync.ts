@@ -1,11 +1,10 @@
 import { getButton, getText, selectTab } from '../support/actions';
 import { answerConsent, openGoogleCalendar, submitCalendarAction } from '../support/calendar';
 import { getInstantInHours } from '../support/dates';
-import { createAccount, openApp } from '../support/fixtures';
+import { openApp } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
 
-test('calendar sync', async ({ page, request, locale, t, captureScreen }) => {
-  const account = await createAccount(request, { language: locale === 'pt-BR' ? locale : 'en' });
+test('calendar sync', async ({ page, account, t, captureScreen }) => {
   for (const [index, name] of ['Marina Albuquerque', 'Rafael Nogueira', 'Luíza Carvalho'].entries()) {
     const patient = await account.createPatient({ name });
     await account.createSession({ patient: patient.id, start: getInstantInHours(72 + index) });

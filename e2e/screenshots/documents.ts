@@ -1,22 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getField, getText, selectTab } from '../support/actions';
+import { getButton, getField, getText, selectOption, selectTab } from '../support/actions';
 import { CERTIFICATE_PASSWORD, pickCertificateFile, sendContract } from '../support/documents';
 import { createAccount, createPhoneNumber, openApp } from '../support/fixtures';
 import { capturePdfPage, waitForDownload } from '../support/pdf';
-import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Maria Eduarda de Albuquerque Cavalcanti Figueiredo Nascimento';
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
 async function openDocumentsScreen(page: Page, t: (key: string) => string) {
   await selectTab(page, t('tabs.patients'));
   await getButton(page, t('actions.more')).click();
   await getButton(page, new RegExp(t('patientRecord:tabs.documents'))).click();
   await getButton(page, t('documents:wording.action')).waitFor();
-}
-
-function selectOption(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 test('documents in each state', async ({ page, t, captureScreen, openSeededApp }) => {
@@ -68,8 +62,7 @@ test('record tab and forms', async ({ page, t, captureScreen, openSeededApp }) =
   }
 });
 
-test('first documents of a new account', async ({ page, request, locale, t, captureScreen }) => {
-  const language = locale === 'pt-BR' ? locale : 'en';
+test('first documents of a new account', async ({ page, request, language, t, captureScreen }) => {
   const account = await createAccount(request, { language, cpf: '', reg_number: '' });
   await account.createPatient({
     name: LONG_NAME,
@@ -124,8 +117,7 @@ test('first documents of a new account', async ({ page, request, locale, t, capt
   await captureScreen('documents-list-long-name');
 });
 
-test('patient pages', async ({ page, request, locale, captureScreen }) => {
-  const account = await createAccount(request, { language: locale === 'pt-BR' ? locale : 'en' });
+test('patient pages', async ({ page, account, captureScreen }) => {
   const patient = await account.createPatient();
   await page.goto(await sendContract(account, patient.id));
   await captureScreen('documents-page-signature');

@@ -6,9 +6,7 @@ import { getButton, getField, selectTab } from '../support/actions';
 import { getInstantInHours, getLocalDate } from '../support/dates';
 import { openApp } from '../support/fixtures';
 import { capturePdfPage, waitForDownload } from '../support/pdf';
-import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Maria Antonieta de Albuquerque Figueiredo Vasconcelos Júnior';
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
 function getRow(page: Page, text: string) {
   return getButton(page, new RegExp(`^${text}`, 'i')).first();
@@ -116,7 +114,7 @@ test('a long name, offline', async ({ page, context, account, t, captureScreen }
     payment: { id: randomUUID(), date: getLocalDate(Date.now()), method: 'transfer' },
   });
   await openApp(page, account);
-  await getButton(page, /Maria Antonieta/)
+  await getButton(page, /Maria Aparecida/)
     .first()
     .click();
   await captureScreen('finances-session-price');

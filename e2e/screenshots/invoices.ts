@@ -1,12 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, selectTab } from '../support/actions';
-import { createAccount, openApp } from '../support/fixtures';
+import { openApp } from '../support/fixtures';
 import { createReceivedIncome } from '../support/invoices';
 import { capturePdfPage, waitForDownload } from '../support/pdf';
-import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque de Vasconcelos Pereira';
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
 async function openInvoices(page: Page) {
   await selectTab(page, /^(Finances|Finanças)$/);
@@ -40,8 +38,7 @@ test('invoice history', async ({ page, t, captureScreen, openSeededApp }) => {
   await captureScreen('invoices-cancel');
 });
 
-test('receipts of a new account', async ({ page, request, t, captureScreen }) => {
-  const account = await createAccount(request);
+test('receipts of a new account', async ({ page, account, t, captureScreen }) => {
   await createReceivedIncome(account, { name: LONG_NAME });
   await createReceivedIncome(account, {
     name: 'Bento Figueiredo',

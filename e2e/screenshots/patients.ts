@@ -1,8 +1,6 @@
 import { getButton, getField, selectTab } from '../support/actions';
 import { openApp } from '../support/fixtures';
-import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque de Oliveira Cavalcanti';
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
 test('patient list', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();

@@ -3,9 +3,8 @@ import type { Page } from '@playwright/test';
 import { getButton, getText } from '../support/actions';
 import { getInstantInHours, HOUR_MS } from '../support/dates';
 import { openApp, type TestAccount } from '../support/fixtures';
-import { test } from '../support/screenshotFixtures';
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
-const LONG_NAME = 'Maria Eduarda de Albuquerque Cavalcanti Vasconcelos Nogueira';
 const METER_FILL_MS = 4500;
 const NO_DRAFT = { transcript: '', summary: null };
 const SERVER_STATES = {
@@ -33,8 +32,6 @@ async function openAgendaWithSessions(page: Page, account: TestAccount, patientF
   const nextPatient = await account.createPatient({ name: 'Rafael Nogueira' });
   await account.createSession({ patient: patient.id, start: getInstantInHours(0) });
   await account.createSession({ patient: nextPatient.id, start: getInstantInHours(1) });
-  const isPortuguese = (await page.evaluate(() => navigator.language)) === 'pt-BR';
-  await account.callApi('PATCH', '/account', { language: isPortuguese ? 'pt-BR' : 'en' });
   await page.addInitScript(simulateVoiceLevels);
   await page.clock.install();
   await openApp(page, account);

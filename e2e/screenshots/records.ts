@@ -1,27 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
-import { getButton, getField, getText, selectTab } from '../support/actions';
-import { createAccount, openApp } from '../support/fixtures';
+import { getButton, getField, getText, openRecord, selectTab } from '../support/actions';
+import { openApp } from '../support/fixtures';
 import { capturePdfPage, waitForDownload } from '../support/pdf';
-import { test as screenshotTest } from '../support/screenshotFixtures';
-
-/** Flows that write use an account of their own, in the variant's language. */
-const test = screenshotTest.extend({
-  account: async ({ request, locale }, provide) =>
-    provide(await createAccount(request, { language: locale === 'pt-BR' ? 'pt-BR' : 'en' })),
-});
-
-async function openRecord(page: Page, t: (key: string) => string, name: string) {
-  await selectTab(page, t('tabs.patients'));
-  await page.getByRole('searchbox').fill(name);
-  await getButton(page, new RegExp(name)).click();
-}
+import { LONG_NAME, test } from '../support/screenshotFixtures';
 
 test('notes', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();
-  await openRecord(page, t, 'Marina');
+  await openRecord(page, 'Marina');
   await captureScreen('records-notes');
   await page.getByRole('searchbox').fill('sono');
   await getText(page, /^sono$/)
@@ -50,7 +36,7 @@ test('notes', async ({ page, t, captureScreen, openSeededApp }) => {
 
 test('other tabs and export', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();
-  await openRecord(page, t, 'Marina');
+  await openRecord(page, 'Marina');
   for (const tab of ['anamnesis', 'formulation', 'history']) {
     await selectTab(page, t(`patientRecord:tabs.${tab}`));
     await captureScreen(`records-${tab}`);
@@ -62,7 +48,7 @@ test('other tabs and export', async ({ page, t, captureScreen, openSeededApp }) 
 test('PDF', async ({ page, t, openSeededApp }) => {
   // An export adds a history event, so it uses the account whose history is in no screenshot.
   await openSeededApp('basic@example.com');
-  await openRecord(page, t, 'Marina');
+  await openRecord(page, 'Marina');
   await getButton(page, t('records:export.open')).click();
   const pdfPath = await waitForDownload(page, () => getButton(page, t('records:export.share')).click());
   for (const pageNumber of [1, 2, 3]) {
@@ -73,7 +59,7 @@ test('PDF', async ({ page, t, openSeededApp }) => {
 test('link states', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();
   for (const [name, state] of Object.entries({ Luíza: 'sent', Thiago: 'expired' })) {
-    await openRecord(page, t, name);
+    await openRecord(page, name);
     await selectTab(page, t('patientRecord:tabs.anamnesis'));
     await captureScreen(`records-anamnesis-${state}`);
     await getButton(page, t('actions.back')).click();
@@ -81,9 +67,9 @@ test('link states', async ({ page, t, captureScreen, openSeededApp }) => {
 });
 
 test('new patient with a long name', async ({ page, t, captureScreen, account }) => {
-  await account.createPatient({ name: 'Maria Aparecida dos Santos Albuquerque de Vasconcelos Pereira' });
+  await account.createPatient({ name: LONG_NAME });
   await openApp(page, account);
-  await openRecord(page, t, 'Maria');
+  await openRecord(page, 'Maria');
   for (const tab of ['notes', 'history', 'formulation', 'anamnesis']) {
     await selectTab(page, t(`patientRecord:tabs.${tab}`));
     await captureScreen(`records-${tab}-empty`);
@@ -130,7 +116,7 @@ test('conflict', async ({ page, t, captureScreen, account }) => {
   };
   const { id } = await account.callApi('POST', '/notes', { id: randomUUID(), patient: patient.id, ...texts });
   await openApp(page, account);
-  await openRecord(page, t, 'Marina');
+  await openRecord(page, 'Marina');
   await getButton(page, /Insônia/).click();
   await getButton(page, t('records:notes.edit')).click();
   await getField(page, t('records:fields.plan')).fill('Preencher o diário do sono por sete dias.');
@@ -169,7 +155,7 @@ test('link pages', async ({ page, t, captureScreen, account }) => {
   await page.goto(page.url());
   await captureScreen('records-page-used');
   await openApp(page, account);
-  await openRecord(page, t, 'Marina');
+  await openRecord(page, 'Marina');
   await selectTab(page, t('patientRecord:tabs.anamnesis'));
   await captureScreen('records-anamnesis-risk');
 });

@@ -21,6 +21,21 @@ export function selectTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** Presses the button of the open sheet whose name contains `name`. */
+export function selectOption(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Opens a patient's record from any main tab. */
+export async function openRecord(page: Page, patientName: string, subTabName?: string) {
+  await selectTab(page, /^(Patients|Pacientes)$/);
+  await page.getByRole('searchbox').fill(patientName);
+  await getButton(page, new RegExp(patientName)).click();
+  if (subTabName) {
+    await selectTab(page, subTabName);
+  }
+}
+
 /** Sets a date field to YYYY-MM-DD, or a time field to HH:mm. */
 export async function pickDateTime(page: Page, label: string, value: string) {
   await getButton(page, new RegExp(`^${label}:`)).click();

@@ -52,7 +52,7 @@ export async function createAccount(request: APIRequestContext, fields = {}) {
   };
 }
 
-/** The dev WhatsApp page has one chat per number, so each patient needs her own. */
+/** The dev WhatsApp page has one chat per number, so no two patients may share one. */
 export function createPhoneNumber() {
   return `+551198${String(Math.floor(Math.random() * 1e6)).padStart(6, '0')}1`;
 }

@@ -3,9 +3,13 @@ import { createInstance } from 'i18next';
 import * as en from '@/i18n/locales/en';
 import * as ptBR from '@/i18n/locales/pt-BR';
 
-import { createApiCaller, expect, openApp, test as e2eTest } from './fixtures';
+import { createAccount, createApiCaller, expect, openApp, test as e2eTest } from './fixtures';
+
+export const LONG_NAME = 'Maria Aparecida dos Santos Albuquerque de Vasconcelos Pereira';
 
 type ScreenshotFixtures = {
+  /** The variant's language, as an account stores it. */
+  language: 'pt-BR' | 'en';
   /** Translates `namespace:key` into the variant's language. */
   t: (key: string, values?: Record<string, unknown>) => string;
   /** Writes screenshots/<variant>/<name>.png once no skeleton is in view. */
@@ -17,6 +21,8 @@ type ScreenshotFixtures = {
 const LAYOUT_DELAY_MS = 500;
 
 export const test = e2eTest.extend<ScreenshotFixtures>({
+  language: ({ locale }, provide) => provide(locale === 'pt-BR' ? locale : 'en'),
+  account: async ({ request, language }, provide) => provide(await createAccount(request, { language })),
   t: async ({ locale }, provide) => {
     const resources = { 'pt-BR': { ...ptBR }, en: { ...en } };
     await provide(
