@@ -13,12 +13,20 @@ export function convertToDecimal(cents: number): string {
   return (cents / 100).toFixed(2);
 }
 
+export function sumCents(rows: { amount: string }[]): number {
+  return rows.reduce((total, { amount }) => total + convertToCents(amount), 0);
+}
+
 /** Formats reais as they are written in Brazil, in either language. */
 export function formatCents(cents: number): string {
   const amount = convertToDecimal(Math.abs(cents))
     .replace('.', ',')
     .replace(/\B(?=(\d{3})+,)/g, '.');
   return `${cents < 0 ? '− ' : ''}R$\u00A0${amount}`;
+}
+
+export function formatAmount(decimal: string): string {
+  return formatCents(convertToCents(decimal));
 }
 
 /** Returns the cents in a text that `maskMoney` or `formatCents` produced. */
@@ -40,7 +48,7 @@ export function maskMoney(text: string, previousText: string): string {
 }
 
 export function convertDecimalToInput(decimal: string | null | undefined): string {
-  return decimal ? formatCents(convertToCents(decimal)) : '';
+  return decimal ? formatAmount(decimal) : '';
 }
 
 export function convertInputToDecimal(text: string): string {

@@ -42,7 +42,7 @@ export function FormDateTime<Values extends FieldValues>({
   }
 
   function formatValue(): string {
-    const pattern = getYear(value) === getYear(currentDate) ? 'shortWeekdayDayMonth' : 'long';
+    const pattern = getYear(value) === getYear(currentDate) ? 'shortWeekdayDayMonth' : 'shortDayMonthYear';
     return isDate ? capitalizeText(formatDate(value, pattern)) : value;
   }
 

@@ -1,17 +1,13 @@
 import type { Schemas } from '@/api/client';
 import type { Session } from '@/features/scheduling/queries';
 import { convertToLocal } from '@/utils/instants';
-import { convertToCents } from '@/utils/money';
+import { sumCents } from '@/utils/money';
 import { getMonth, getMonthRange, type PlainDate, type PlainMonth } from '@/utils/plainDates';
 
 import type { Entry, ProjectedSession } from './queries';
 
 export type DisplayStatus = Entry['status'] | 'overdue';
 export type PricedSession = ProjectedSession & Pick<Session, 'status'>;
-
-export function sumCents(rows: { amount: string }[]): number {
-  return rows.reduce((total, { amount }) => total + convertToCents(amount), 0);
-}
 
 /** Expenses count as negative. */
 export function sumSignedCents(entries: Entry[]): number {

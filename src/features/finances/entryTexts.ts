@@ -1,26 +1,8 @@
-import dayjs from 'dayjs';
-
 import { i18next } from '@/i18n';
 import { formatDate } from '@/utils/dateFormatting';
 import { convertToLocal } from '@/utils/instants';
-import { convertToCents, formatCents } from '@/utils/money';
-import { getMonthRange, type PlainDate, type PlainMonth } from '@/utils/plainDates';
 
 import type { Entry } from './queries';
-
-export function formatAmount(decimal: string): string {
-  return formatCents(convertToCents(decimal));
-}
-
-export function formatMonth(month: PlainMonth, pattern: 'month' | 'monthYear' = 'month'): string {
-  return formatDate(getMonthRange(month).startDate, pattern);
-}
-
-/** Leaves out the year of a date within half a year of `currentDate`. */
-export function formatCompactDate(date: PlainDate, currentDate: PlainDate): string {
-  const isNear = Math.abs(dayjs(date).diff(currentDate, 'month')) < 6;
-  return formatDate(date, isNear ? 'shortDayMonth' : 'numeric');
-}
 
 /** Says what the entry is for. It leaves out the description, so a payer may read it. */
 export function describeService(entry: Entry, timeZone: string): string {

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 
-import { convertToCents } from '@/utils/money';
+import { convertToCents, sumCents } from '@/utils/money';
 import type { PlainDate } from '@/utils/plainDates';
 
-import { sumCents } from './entries';
 import type { Entry, Package } from './queries';
 
 export const MAX_SESSION_COUNT = 200;

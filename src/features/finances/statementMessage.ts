@@ -1,9 +1,9 @@
 import { i18next } from '@/i18n';
-import { formatCents } from '@/utils/money';
+import { formatAmount, formatCents, sumCents } from '@/utils/money';
 import { getFirstName } from '@/utils/text';
 
-import { sortEntries, sumCents } from './entries';
-import { describeService, formatAmount } from './entryTexts';
+import { sortEntries } from './entries';
+import { describeService } from './entryTexts';
 import type { Entry } from './queries';
 
 type Statement = { patientName: string; entries: Entry[]; timeZone: string; pixCode: string | undefined };

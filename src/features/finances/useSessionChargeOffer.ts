@@ -5,9 +5,9 @@ import type { Session } from '@/features/scheduling/queries';
 import type { ManualStatus } from '@/features/scheduling/statusWrites';
 import { useSyncClient } from '@/sync/SyncClient';
 import { MINUTE_MS } from '@/utils/instants';
+import { formatAmount } from '@/utils/money';
 
 import { findCachedSessionCharge } from './detailHooks';
-import { formatAmount } from './entryTexts';
 import { chargeSessionsWrite, waiveSessionChargeWrite } from './writes/chargeWrites';
 
 const CANCELLATION_NOTICE_MS = 24 * 60 * MINUTE_MS;

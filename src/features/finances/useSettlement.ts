@@ -5,9 +5,9 @@ import { useToast } from '@/components/overlays/ToastProvider';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { playCommitHaptic } from '@/utils/haptics';
+import { formatAmount } from '@/utils/money';
 
 import { buildSessionEntry, getSettledStatus, type PricedSession } from './entries';
-import { formatAmount } from './entryTexts';
 import type { Entry } from './queries';
 import { waiveSessionChargeWrite } from './writes/chargeWrites';
 import { createPaymentWrite, undoPaymentWrite } from './writes/paymentWrites';

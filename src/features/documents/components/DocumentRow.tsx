@@ -8,8 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { formatDate } from '@/utils/dateFormatting';
-import { getYear } from '@/utils/plainDates';
+import { formatShortDate } from '@/utils/dateFormatting';
 import { joinDetails } from '@/utils/text';
 
 import { DocumentStatusChip } from './DocumentStatusChip';
@@ -27,8 +26,7 @@ export function DocumentRow({ document, patientName }: DocumentRowProps): ReactN
   const navigation = useNavigation();
   const { currentDate, toLocal } = useAccountCalendar();
   const templateName = t(`templates.${document.template}.name`);
-  const { date } = toLocal(document.created_at);
-  const dateText = formatDate(date, getYear(date) === getYear(currentDate) ? 'shortDayMonth' : 'numeric');
+  const dateText = formatShortDate(toLocal(document.created_at).date, currentDate);
   return (
     <ListRow
       title={patientName ?? templateName}

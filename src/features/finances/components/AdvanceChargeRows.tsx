@@ -9,14 +9,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { formatDate } from '@/utils/dateFormatting';
+import { formatDate, formatMonth } from '@/utils/dateFormatting';
 import { playCommitHaptic } from '@/utils/haptics';
-import { formatCents } from '@/utils/money';
+import { formatCents, sumCents } from '@/utils/money';
 import { addMonths, getMonth, type PlainMonth } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
-import { sumCents } from '../entries';
-import { formatMonth } from '../entryTexts';
 import { type ProjectedSession, projectedSessionsQuery } from '../queries';
 import { chargeSessionsWrite } from '../writes/chargeWrites';
 

@@ -5,9 +5,10 @@ import { AmountLine } from '@/components/ui/AmountLine';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAccount } from '@/sync/useAccount';
+import { formatAmount } from '@/utils/money';
 
 import { sortEntries } from '../entries';
-import { describeEntry, formatAmount } from '../entryTexts';
+import { describeEntry } from '../entryTexts';
 import type { Entry } from '../queries';
 
 type EntryChecklistProps = {

@@ -6,13 +6,14 @@ import { IconAvatar } from '@/components/ui/Avatar';
 import { usePatient } from '@/features/patients/queries';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import type { Tone } from '@/theme';
+import { formatShortDate } from '@/utils/dateFormatting';
 import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { AmountRow } from './AmountRow';
 import { SettleButton } from './SettleButton';
 import { type DisplayStatus, getDisplayStatus, sumSignedCents } from '../entries';
 import type { EntryGroup } from '../entryDays';
-import { describeEntry, describeEntryCount, formatCompactDate } from '../entryTexts';
+import { describeEntry, describeEntryCount } from '../entryTexts';
 
 export const STATUS_TONES: Record<DisplayStatus, Tone> = {
   pending: 'warning',
@@ -40,7 +41,7 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
   const tone = STATUS_TONES[status];
   const description = entries.length > 1 ? describeEntryCount(entries) : describeEntry(entry, timeZone);
   const title = showsPatient && patient ? patient.name : description;
-  const dateText = formatCompactDate(entry.payment?.date ?? entry.due_date, currentDate);
+  const dateText = formatShortDate(entry.payment?.date ?? entry.due_date, currentDate);
   const details = joinDetails(
     title !== description && description,
     showsDate && (entry.payment ? dateText : t('dueOn', { date: dateText })),

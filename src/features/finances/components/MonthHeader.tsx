@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { CircleButton } from '@/components/ui/CircleButton';
+import { formatMonth } from '@/utils/dateFormatting';
 import { addMonths, getYear, type PlainMonth } from '@/utils/plainDates';
 import { capitalizeText } from '@/utils/text';
-
-import { formatMonth } from '../entryTexts';
 
 type MonthHeaderProps = { month: PlainMonth; exit?: 'back'; onChange: (month: PlainMonth) => void };
 

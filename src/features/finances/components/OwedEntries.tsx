@@ -8,11 +8,12 @@ import { Pill } from '@/components/ui/Pill';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Row } from '@/components/ui/Stack';
 import { useAccountCalendar } from '@/sync/useAccount';
+import { sumCents } from '@/utils/money';
 
 import { EntryRow } from './EntryRow';
 import { FigureCard } from './FigureCard';
 import { OverdueNote } from './FigureNotes';
-import { isOverdue, sortEntries, sumCents } from '../entries';
+import { isOverdue, sortEntries } from '../entries';
 import type { Entry } from '../queries';
 
 export function OwedEntries({ patientId, entries }: { patientId: string; entries: Entry[] }): ReactNode {

@@ -8,9 +8,9 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
+import { formatAmount } from '@/utils/money';
 
 import { PackageProgress } from './PackageProgress';
-import { formatAmount } from '../entryTexts';
 import { isPackageOpen } from '../packages';
 import type { Package } from '../queries';
 

@@ -13,9 +13,9 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Banner } from '@/components/ui/Banner';
 import { useServices } from '@/services/Services';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { formatMonth } from '@/utils/dateFormatting';
 import type { PlainMonth } from '@/utils/plainDates';
 
-import { formatMonth } from '../entryTexts';
 import { financeSettingsQuery } from '../queries';
 
 function ShareButton({ month, format }: { month: PlainMonth; format: 'csv' | 'pdf' }): ReactNode {

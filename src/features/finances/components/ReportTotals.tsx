@@ -6,10 +6,9 @@ import { DetailList } from '@/components/ui/DetailList';
 import { DottedSeparator } from '@/components/ui/DottedSeparator';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
-import { convertToCents } from '@/utils/money';
+import { convertToCents, formatAmount } from '@/utils/money';
 
 import { FigureCard } from './FigureCard';
-import { formatAmount } from '../entryTexts';
 
 type CategoryTotalsProps = { label: string; amount: string; categories: Schemas['CategoryTotal'][] };
 

@@ -11,12 +11,12 @@ import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
 import type { Tone } from '@/theme';
 import { formatDate } from '@/utils/dateFormatting';
+import { formatAmount } from '@/utils/money';
 
 import { STATUS_TONES } from './EntryRow';
 import { PackageProgress } from './PackageProgress';
 import { useSessionCharge } from '../detailHooks';
 import { getDisplayStatus, type PricedSession } from '../entries';
-import { formatAmount } from '../entryTexts';
 import { type Entry, openPackagesQuery } from '../queries';
 import { useSettlement } from '../useSettlement';
 import { chargeSessionsWrite, waiveSessionChargeWrite } from '../writes/chargeWrites';

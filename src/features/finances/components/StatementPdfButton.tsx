@@ -11,10 +11,10 @@ import type { Patient } from '@/features/patients/queries';
 import { useServices } from '@/services/Services';
 import { useAccount } from '@/sync/useAccount';
 import { usePaginatedQuery } from '@/sync/useServerQuery';
+import { formatMonth } from '@/utils/dateFormatting';
 import { getMonth } from '@/utils/plainDates';
 import { getFirstName } from '@/utils/text';
 
-import { formatMonth } from '../entryTexts';
 import { type EntryPayment, patientPaymentsQuery } from '../queries';
 
 /** Shares the PDF that the patient hands to her insurer. */

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Row } from '@/components/ui/Stack';
-import { convertToCents } from '@/utils/money';
+import { convertToCents, formatAmount } from '@/utils/money';
 import type { PlainMonth } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
 import { FigureCard } from './FigureCard';
 import { FigureNote, ReceivableNotes } from './FigureNotes';
-import { formatAmount } from '../entryTexts';
 import type { FinanceSummary } from '../queries';
 
 export function SummaryCards({ summary, month }: { summary: FinanceSummary; month: PlainMonth }): ReactNode {

@@ -15,11 +15,10 @@ import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { convertInputToDecimal, formatCents } from '@/utils/money';
+import { convertInputToDecimal, formatAmount, formatCents } from '@/utils/money';
 
 import { PackageProgress } from '../components/PackageProgress';
 import { usePackage } from '../detailHooks';
-import { formatAmount } from '../entryTexts';
 import { computePackageBalance } from '../packages';
 import { type Entry, type Package, packageEntriesQuery } from '../queries';
 import { closePackageWrite } from '../writes/packageWrites';

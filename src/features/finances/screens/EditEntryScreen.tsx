@@ -15,12 +15,13 @@ import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox, useRefusedInput } from '@/sync/useOutbox';
+import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { EntryFields } from '../components/EntryFields';
 import { useEntry, usePaymentEntries } from '../detailHooks';
 import { convertToFormValues, type EntryFormValues, findEntryChanges } from '../entryFormValues';
-import { describeService, formatAmount } from '../entryTexts';
+import { describeService } from '../entryTexts';
 import type { Entry } from '../queries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';
 import { deleteEntryWrite, updateEntryWrite } from '../writes/entryWrites';

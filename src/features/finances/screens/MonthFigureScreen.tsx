@@ -8,11 +8,11 @@ import { Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/routes';
 import type { FinanceRoutes } from '@/routes/finances';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { formatMonth } from '@/utils/dateFormatting';
 
 import { EntryDayList } from '../components/EntryDayList';
 import { FigureCard } from '../components/FigureCard';
 import { sumSignedCents } from '../entries';
-import { formatMonth } from '../entryTexts';
 import { type Entry, monthEntriesQuery } from '../queries';
 
 const STATUSES_BY_FIGURE: Record<FinanceRoutes['MonthFigure']['figure'], Entry['status'][]> = {

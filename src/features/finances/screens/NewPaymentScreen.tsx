@@ -14,10 +14,10 @@ import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { formatCents } from '@/utils/money';
+import { formatCents, sumCents } from '@/utils/money';
 
 import { EntryChecklist } from '../components/EntryChecklist';
-import { selectCurrentEntries, sumCents } from '../entries';
+import { selectCurrentEntries } from '../entries';
 import { type Entry, owedEntriesQuery } from '../queries';
 import { useMethodOptions } from '../useMethodOptions';
 import { createPaymentWrite } from '../writes/paymentWrites';

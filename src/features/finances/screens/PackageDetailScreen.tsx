@@ -19,12 +19,13 @@ import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { sumCents } from '@/utils/money';
 
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
 import { PackageCard } from '../components/PackageCard';
 import { usePackage } from '../detailHooks';
-import { isReceivable, sortEntries, sumCents } from '../entries';
+import { isReceivable, sortEntries } from '../entries';
 import { isPackageOpen } from '../packages';
 import { type Entry, type Package, packageEntriesQuery } from '../queries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';

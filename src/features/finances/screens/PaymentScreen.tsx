@@ -25,12 +25,13 @@ import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { formatDate } from '@/utils/dateFormatting';
 import { playCommitHaptic } from '@/utils/haptics';
+import { sumCents } from '@/utils/money';
 
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
 import { StatementPdfButton } from '../components/StatementPdfButton';
 import { usePaymentEntries } from '../detailHooks';
-import { sortEntries, sumCents } from '../entries';
+import { sortEntries } from '../entries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';
 import { useMethodOptions } from '../useMethodOptions';
 import { type Settlement, undoPaymentWrite, updatePaymentWrite } from '../writes/paymentWrites';

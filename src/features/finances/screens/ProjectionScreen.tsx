@@ -12,13 +12,13 @@ import { usePatientsById } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { convertToCents } from '@/utils/money';
+import { formatMonth } from '@/utils/dateFormatting';
+import { convertToCents, formatAmount } from '@/utils/money';
 import type { PlainMonth } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
 import { AmountRow } from '../components/AmountRow';
 import { FigureCard } from '../components/FigureCard';
-import { formatAmount, formatMonth } from '../entryTexts';
 import { type FinanceSummary, projectedSessionsQuery, summaryQuery } from '../queries';
 
 function ProjectionParts({ summary, month }: { summary: FinanceSummary; month: PlainMonth }): ReactNode {

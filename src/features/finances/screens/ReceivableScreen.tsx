@@ -11,13 +11,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePatientsById } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { usePaginatedQuery, useServerQuery } from '@/sync/useServerQuery';
-import { convertToCents } from '@/utils/money';
+import { convertToCents, formatAmount } from '@/utils/money';
 
 import { AmountRow } from '../components/AmountRow';
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
 import { ReceivableNotes } from '../components/FigureNotes';
-import { formatAmount } from '../entryTexts';
 import { patientBalancesQuery, receivableEntriesQuery, summaryQuery } from '../queries';
 
 const GROUPINGS = ['byPatient', 'byDueDate'] as const;

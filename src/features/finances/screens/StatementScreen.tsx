@@ -16,9 +16,10 @@ import type { ScreenProps } from '@/routes';
 import { useServices } from '@/services/Services';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { sumCents } from '@/utils/money';
 
 import { EntryChecklist } from '../components/EntryChecklist';
-import { selectCurrentEntries, sumCents } from '../entries';
+import { selectCurrentEntries } from '../entries';
 import { buildPixCode } from '../pixCode';
 import { financeSettingsQuery, owedEntriesQuery } from '../queries';
 import { buildStatementMessage } from '../statementMessage';

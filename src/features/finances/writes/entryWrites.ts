@@ -3,9 +3,10 @@ import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import type { DescriptionContext, WriteDefinition, WriteDescription } from '@/sync/definitions';
 import { formatDate } from '@/utils/dateFormatting';
+import { formatAmount } from '@/utils/money';
 
 import { applyPayment, buildEntry } from '../entries';
-import { describeEntry, formatAmount } from '../entryTexts';
+import { describeEntry } from '../entryTexts';
 import type { Entry } from '../queries';
 import { insertCachedEntries, removeCachedEntries, replaceCachedEntries } from './entryUpdates';
 

@@ -2,10 +2,10 @@ import type { Schemas } from '@/api/client';
 import { FINANCE_RESOURCES } from '@/features/scheduling/resources';
 import { i18next } from '@/i18n';
 import { type OptimisticUpdate, updateQuery, type WriteDefinition } from '@/sync/definitions';
+import { formatAmount } from '@/utils/money';
 import type { PlainDate } from '@/utils/plainDates';
 import { appendRow, removeRow, updateRow } from '@/utils/rows';
 
-import { formatAmount } from '../entryTexts';
 import { finishedPackagesQuery, openPackagesQuery, type Package, packageByIdQuery } from '../queries';
 import { removeCachedEntries } from './entryUpdates';
 

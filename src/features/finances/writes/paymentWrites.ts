@@ -8,10 +8,10 @@ import {
   type WriteDescription,
 } from '@/sync/definitions';
 import { formatDate } from '@/utils/dateFormatting';
-import { convertToDecimal, formatCents } from '@/utils/money';
+import { convertToDecimal, formatCents, sumCents } from '@/utils/money';
 import { prependRow, removeRow, updateRow } from '@/utils/rows';
 
-import { applyPayment, sumCents } from '../entries';
+import { applyPayment } from '../entries';
 import { describeEntry } from '../entryTexts';
 import { type Entry, patientPaymentsQuery } from '../queries';
 import { replaceCachedEntries } from './entryUpdates';

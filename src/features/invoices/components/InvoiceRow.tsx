@@ -6,18 +6,19 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { formatAmount } from '@/features/finances/entryTexts';
+import { useAccountCalendar } from '@/sync/useAccount';
 import { SPACING } from '@/theme';
+import { formatShortDate } from '@/utils/dateFormatting';
+import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { InvoiceStateChip } from './InvoiceStateChip';
 import type { InvoiceSummary } from '../queries';
-import { useShortDateFormatter } from '../useShortDateFormatter';
 
 export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
-  const formatShortDate = useShortDateFormatter();
+  const { currentDate } = useAccountCalendar();
   const name = invoice.number ? t('numbered', { number: invoice.number }) : t(`shortKinds.${invoice.kind}`);
   return (
     <Touchable onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}>
@@ -29,7 +30,9 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactNode 
           </Typography>
         </Row>
         <Row wraps gap="xs" justify="space-between">
-          <Typography variant="secondary">{joinDetails(name, formatShortDate(invoice.date))}</Typography>
+          <Typography variant="secondary">
+            {joinDetails(name, formatShortDate(invoice.date, currentDate))}
+          </Typography>
           <InvoiceStateChip invoice={invoice} />
         </Row>
       </Column>

@@ -8,10 +8,10 @@ import { FormInput } from '@/components/forms/FormInput';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Typography } from '@/components/ui/Typography';
-import { formatAmount } from '@/features/finances/entryTexts';
 import type { ScreenProps } from '@/routes';
 import { useSyncClient } from '@/sync/SyncClient';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { INVOICE_RESOURCES, invoiceQuery } from '../queries';

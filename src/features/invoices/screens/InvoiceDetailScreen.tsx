@@ -12,11 +12,11 @@ import { DetailList } from '@/components/ui/DetailList';
 import { DottedSeparator } from '@/components/ui/DottedSeparator';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
-import { formatAmount } from '@/features/finances/entryTexts';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { formatCpf } from '@/utils/cpf';
 import { formatDate } from '@/utils/dateFormatting';
+import { formatAmount } from '@/utils/money';
 
 import { InvoiceErrorCard } from '../components/detail/InvoiceErrorCard';
 import { InvoiceFooter } from '../components/detail/InvoiceFooter';

@@ -12,8 +12,8 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { formatCents, sumCents } from '@/utils/money';
 
-import { formatTotalAmount } from '../amounts';
 import { DraftList } from '../components/issue/DraftList';
 import { IssueFooter } from '../components/issue/IssueFooter';
 import { MissingItems } from '../components/issue/MissingItems';
@@ -69,7 +69,7 @@ export function IssueDocumentsScreen({ navigation, route }: ScreenProps<'IssueDo
               label={t(`kinds.${kind}`)}
               description={t(`issue.summary.${kind}`, {
                 count: drafts.length,
-                amount: formatTotalAmount(drafts),
+                amount: formatCents(sumCents(drafts)),
               })}
               leading={<IconAvatar icon={icon} tone={isSelected ? 'info' : 'neutral'} />}
               isDisabled={drafts.length === 0}

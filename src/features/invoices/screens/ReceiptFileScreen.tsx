@@ -16,9 +16,9 @@ import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { type QueryResult, useServerQuery } from '@/sync/useServerQuery';
 import { formatDate } from '@/utils/dateFormatting';
+import { formatCents, sumCents } from '@/utils/money';
 import { getMonthRange, getYear } from '@/utils/plainDates';
 
-import { formatTotalAmount } from '../amounts';
 import { ImportSteps } from '../components/ImportSteps';
 import { InvoiceRow } from '../components/InvoiceRow';
 import { type InvoiceSummary, type ReceiptFile, receiptFileQuery } from '../queries';
@@ -31,7 +31,7 @@ function WaitingTotalCard({ year, receipts }: { year: number; receipts: InvoiceS
   const deadline = getMonthRange(`${year + 1}-02`).endDate;
   return (
     <Card gap="xs" label={t('file.summary', { count: receipts.length, year })}>
-      <Typography variant="title">{formatTotalAmount(receipts)}</Typography>
+      <Typography variant="title">{formatCents(sumCents(receipts))}</Typography>
       {year < getYear(currentDate) && (
         <Typography variant="secondary" color="danger">
           {t(currentDate > deadline ? 'file.deadlinePassed' : 'file.deadline', {

@@ -5,11 +5,10 @@ import type { Schemas } from '@/api/client';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
-import { formatAmount } from '@/features/finances/entryTexts';
+import { useAccountCalendar } from '@/sync/useAccount';
+import { formatShortDate } from '@/utils/dateFormatting';
+import { formatAmount, formatCents, sumCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
-
-import { formatTotalAmount } from '../../amounts';
-import { useShortDateFormatter } from '../../useShortDateFormatter';
 
 const MAX_VISIBLE_COUNT = 40;
 
@@ -17,7 +16,7 @@ type DraftListProps = { label: string; drafts: Schemas['InvoiceDraft'][] };
 
 export function DraftList({ label, drafts }: DraftListProps): ReactNode {
   const { t } = useTranslation('invoices');
-  const formatShortDate = useShortDateFormatter();
+  const { currentDate } = useAccountCalendar();
   const hiddenDrafts = drafts.slice(MAX_VISIBLE_COUNT);
   return (
     <RowGroup label={label}>
@@ -28,7 +27,7 @@ export function DraftList({ label, drafts }: DraftListProps): ReactNode {
           subtitle={joinDetails(
             draft.payment_count > 1
               ? t('issue.paymentCount', { count: draft.payment_count })
-              : formatShortDate(draft.date),
+              : formatShortDate(draft.date, currentDate),
             draft.patient_name !== '' &&
               draft.patient_name !== draft.payer_name &&
               t('issue.forPatient', { name: draft.patient_name }),
@@ -39,7 +38,7 @@ export function DraftList({ label, drafts }: DraftListProps): ReactNode {
       {hiddenDrafts.length > 0 && (
         <ListRow
           title={t('issue.more', { count: hiddenDrafts.length })}
-          trailing={<Typography variant="rowTitle">{formatTotalAmount(hiddenDrafts)}</Typography>}
+          trailing={<Typography variant="rowTitle">{formatCents(sumCents(hiddenDrafts))}</Typography>}
         />
       )}
     </RowGroup>

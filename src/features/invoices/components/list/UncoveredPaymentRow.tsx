@@ -7,13 +7,14 @@ import { AmountLine } from '@/components/ui/AmountLine';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
-import { formatAmount } from '@/features/finances/entryTexts';
 import { usePatient } from '@/features/patients/queries';
+import { useAccountCalendar } from '@/sync/useAccount';
 import { SPACING } from '@/theme';
+import { formatShortDate } from '@/utils/dateFormatting';
+import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import type { InvoiceKind } from '../../queries';
-import { useShortDateFormatter } from '../../useShortDateFormatter';
 
 type UncoveredPayment = Schemas['UncoveredPayment'];
 
@@ -28,7 +29,7 @@ function getMissingKind(payment: UncoveredPayment): InvoiceKind | 'both' {
 
 export function UncoveredPaymentRow({ payment, isSelected, onToggle }: UncoveredPaymentRowProps): ReactNode {
   const { t } = useTranslation('invoices');
-  const formatShortDate = useShortDateFormatter();
+  const { currentDate } = useAccountCalendar();
   const patient = usePatient(payment.patient ?? undefined).data;
   const sessionsText = payment.session_count > 0 && t('list.sessionCount', { count: payment.session_count });
   return (
@@ -39,7 +40,7 @@ export function UncoveredPaymentRow({ payment, isSelected, onToggle }: Uncovered
       />
       <Row wraps justify="space-between" style={styles.details}>
         <Typography variant="secondary">
-          {joinDetails(formatShortDate(payment.date), sessionsText)}
+          {joinDetails(formatShortDate(payment.date, currentDate), sessionsText)}
         </Typography>
         <Typography variant="secondary" color="warning">
           {t(`list.missing.${getMissingKind(payment)}`)}
