@@ -128,7 +128,7 @@ test('an opinion exports to PDF', async ({ page, account }) => {
   await getButton(page, /^Ipê/).click();
   await getButton(page, /^Opinion 1/).click();
 
-  const pdfPath = await waitForDownload(page, () => getButton(page, 'Export PDF').click());
+  const pdfPath = await waitForDownload(page, () => getButton(page, 'Share PDF').click());
 
   expect(extractPdfText(pdfPath)).toMatch(/Ipê November 3, 2026 Revisit the contract\./);
 });

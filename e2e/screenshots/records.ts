@@ -50,7 +50,7 @@ test('PDF', async ({ page, t, openSeededApp }) => {
   await openSeededApp('basic@example.com');
   await openRecord(page, 'Marina');
   await getButton(page, t('records:export.open')).click();
-  const pdfPath = await waitForDownload(page, () => getButton(page, t('records:export.share')).click());
+  const pdfPath = await waitForDownload(page, () => getButton(page, t('pdf.share')).click());
   for (const pageNumber of [1, 2, 3]) {
     capturePdfPage(pdfPath, `records-pdf-${pageNumber}`, pageNumber);
   }
@@ -98,10 +98,10 @@ test('offline note', async ({ page, context, t, captureScreen, account }) => {
   await captureScreen('records-notes-offline');
   await getButton(page, t('records:notes.write')).click();
   await captureScreen('records-note-new');
-  await getButton(page, t('records:notes.save')).click();
+  await getButton(page, t('records:save')).click();
   await captureScreen('records-note-new-error');
   await getField(page, t('records:fields.complaint')).fill('Insônia na véspera de reuniões.');
-  await getButton(page, t('records:notes.save')).click();
+  await getButton(page, t('records:save')).click();
   await captureScreen('records-notes-pending');
 });
 
@@ -128,7 +128,7 @@ test('conflict', async ({ page, t, captureScreen, account }) => {
     base_revision_id: id,
     revision_id: randomUUID(),
   });
-  await getButton(page, t('records:notes.save')).click();
+  await getButton(page, t('records:save')).click();
   await page.getByRole('radio', { name: /Aparenta/ }).click();
   await captureScreen('records-note-conflict');
 });

@@ -21,9 +21,7 @@ test('cases and opinions', async ({ page, t, captureScreen, openSeededApp }) => 
   await captureScreen('supervision-case');
   await getButton(page, /As faltas parecem/).click();
   await captureScreen('supervision-opinion');
-  const pdfPath = await waitForDownload(page, () =>
-    getButton(page, t('supervision:opinions.export')).click(),
-  );
+  const pdfPath = await waitForDownload(page, () => getButton(page, t('pdf.share')).click());
   capturePdfPage(pdfPath, 'supervision-opinion-pdf');
 });
 

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { AppState } from 'react-native';
 
@@ -10,7 +10,13 @@ import { createBatcher } from '@/utils/batcher';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { type Account, accountQuery } from './accountQuery';
-import { buildQueryKey, type OptimisticUpdate, type WriteDefinition } from './definitions';
+import {
+  buildQueryKey,
+  type OptimisticUpdate,
+  type QueryName,
+  type ServerQueryKey,
+  type WriteDefinition,
+} from './definitions';
 import { EncryptedStore } from './EncryptedStore';
 import { commitOptimisticUpdate } from './optimisticUpdates';
 import { Outbox } from './Outbox';
@@ -31,6 +37,11 @@ type SyncClientOptions = {
   onAccessFailure: (failure: AccessFailure) => void;
 };
 
+function listResources({ queryKey, meta }: Query): string[] {
+  const [resource] = queryKey as ServerQueryKey;
+  return [resource, ...((meta?.sourceResources as QueryName['sourceResources']) ?? [])];
+}
+
 /**
  * One sign-in's connection to the server, with its cache and outbox. Nothing is shared between instances,
  * so a response that arrives after a sign-out cannot reach the next account.
@@ -50,7 +61,7 @@ export class SyncClient {
   private readonly liveUpdates: LiveUpdates;
   private stopFunctions: (() => void)[] = [];
   private readonly invalidationBatcher = createBatcher<string>(INVALIDATION_DELAY_MS, (resources) => {
-    resources.forEach((resource) => void this.refetchQueries([resource]));
+    void this.refetchQueries((query) => listResources(query).some((name) => resources.includes(name)));
   });
 
   private constructor(
@@ -76,7 +87,7 @@ export class SyncClient {
     this.liveUpdates = new LiveUpdates({
       network: services.network,
       token: credentials.token,
-      onReady: () => void this.refetchQueries([]),
+      onReady: () => void this.refetchQueries(),
       onInvalidate: (resources) => this.invalidateResources(resources),
     });
   }
@@ -149,14 +160,14 @@ export class SyncClient {
     if (this.outbox.state.getState().isConnected) {
       this.liveUpdates.connect();
       void this.outbox.sendPendingItems();
-      void this.refetchQueries([]);
+      void this.refetchQueries();
     }
   }
 
-  private async refetchQueries(queryKey: string[]): Promise<void> {
+  private async refetchQueries(predicate?: (query: Query) => boolean): Promise<void> {
     // Invalidation alone keeps a first load that is in flight, whose response may predate the change.
-    await this.queryClient.cancelQueries({ queryKey, type: 'active' });
-    await this.queryClient.invalidateQueries({ queryKey });
+    await this.queryClient.cancelQueries({ predicate, type: 'active' });
+    await this.queryClient.invalidateQueries({ predicate });
   }
 }
 

@@ -6,12 +6,22 @@ export type QueryName = {
   resource: string;
   /** Distinguishes the queries of one resource. */
   name: string;
+  /** Other resources that the server derives this query from. Invalidating one of them refetches it. */
+  sourceResources?: string[];
 };
 
 export type QueryDefinition<Data, Params = undefined> = QueryName & {
   fetchData: (api: ApiClient, params: Params) => Promise<Data>;
   /** Keeps the result, encrypted, for use offline. Never set it for clinical text. */
   isPersisted?: boolean;
+  /** For a list: if it cannot load, `data` holds the rows in the outbox. A paginated query always does this. */
+  listsUnsentRows?: boolean;
+};
+
+/** Holds a list of at most one row, so that a pending create can add to it. Read it with `useRowById`. */
+export type RowByIdQueryDefinition<Row> = QueryDefinition<Row[], string> & {
+  /** The lists that can supply the row before its own request ends. */
+  listQueries: QueryName[];
 };
 
 export type Page<Row> = { results: Row[]; next_cursor: string | null };

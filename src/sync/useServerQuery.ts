@@ -12,9 +12,13 @@ import { PERSISTED_QUERY_OPTIONS } from './queryPersistence';
 import { useSyncClient } from './SyncClient';
 import { useOutboxState } from './useOutbox';
 
+const NO_ROWS: never[] = [];
+
 export type QueryResult<Data> = {
   /** The server's data with the pending writes applied. It is undefined until the first load. */
   data: Data | undefined;
+  /** True when the first load of a list failed, and `data` holds only the rows in the outbox. */
+  hasOnlyUnsentRows?: boolean;
   /** The failure of the latest request. `data` keeps its previous value. */
   error: Error | null;
   refetch: () => Promise<unknown>;
@@ -37,7 +41,7 @@ type SingleQueryOptions<Data> = QueryOptions & {
 };
 
 /** Applies the outbox's pending writes to `data`. With an empty `data`, it returns what exists only on the device. */
-export function usePendingUpdates<Data>(query: QueryName, params: unknown, data: Data): Data {
+function usePendingUpdates<Data>(query: QueryName, params: unknown, data: Data): Data {
   const client = useSyncClient();
   const pendingItems = useOutboxState((state) => state.pendingItems);
   // Callers pass a new `params` object on each render; its hash is stable.
@@ -50,6 +54,18 @@ export function usePendingUpdates<Data>(query: QueryName, params: unknown, data:
       .filter((update) => update.query === query)
       .reduce((result, update) => update.apply(result, stableParams) as Data, data);
   }, [client, data, pendingItems, query, queryHash]);
+}
+
+function useMergedData<Data>(
+  query: QueryName,
+  params: unknown,
+  serverData: Data | undefined,
+  isFailedList: boolean,
+): Pick<QueryResult<Data>, 'data' | 'hasOnlyUnsentRows'> {
+  const startsEmpty = isFailedList && serverData === undefined;
+  const data = usePendingUpdates(query, params, startsEmpty ? (NO_ROWS as Data) : serverData);
+  const hasOnlyUnsentRows = startsEmpty && (data as unknown[]).length > 0;
+  return { data: startsEmpty && !hasOnlyUnsentRows ? undefined : data, hasOnlyUnsentRows };
 }
 
 export function useServerQuery<Data, Params = undefined>(
@@ -68,10 +84,12 @@ export function useServerQuery<Data, Params = undefined>(
     }),
     queryKey: buildQueryKey(query, params),
     queryFn: () => query.fetchData(api, params as Params),
+    meta: { isPersisted: query.isPersisted, sourceResources: query.sourceResources },
     enabled: options?.isEnabled,
     placeholderData: options?.keepsPreviousData ? keepPreviousData : undefined,
   });
-  return { data: usePendingUpdates(query, params, data), error, refetch };
+  const isFailedList = query.listsUnsentRows === true && error !== null;
+  return { ...useMergedData(query, params, data, isFailedList), error, refetch };
 }
 
 export function usePaginatedQuery<Row, Params = undefined>(
@@ -84,6 +102,7 @@ export function usePaginatedQuery<Row, Params = undefined>(
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: buildQueryKey(query, params),
     queryFn: ({ pageParam }) => query.fetchPage(api, params as Params, pageParam),
+    meta: { sourceResources: query.sourceResources },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
     enabled: options?.isEnabled,
@@ -91,7 +110,7 @@ export function usePaginatedQuery<Row, Params = undefined>(
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.results), [data]);
   return {
-    data: usePendingUpdates(query, params, rows),
+    ...useMergedData(query, params, rows, error !== null),
     error,
     refetch,
     hasNextPage,

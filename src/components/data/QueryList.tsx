@@ -9,6 +9,7 @@ import { SPACING } from '@/theme';
 import { QueryFallback } from './QueryContent';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ActionButton } from '../ui/ActionButton';
+import { Banner } from '../ui/Banner';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { GroupedRow } from '../ui/RowGroup';
 import { Column } from '../ui/Stack';
@@ -55,6 +56,9 @@ export function QueryList<Row extends { id: string }>({
         // The empty view puts a gap after the header only when the header renders something.
         <Column gap="md">
           {header}
+          {query.hasOnlyUnsentRows && (
+            <Banner tone="info" icon="eye-off-outline" message={t('sync.onlyUnsentRows')} />
+          )}
           <View />
         </Column>
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOverlay } from '@/components/overlays/OverlayProvider';
 import { useToast } from '@/components/overlays/ToastProvider';
 import type { Patient } from '@/features/patients/queries';
+import { removeDraftsOfRow } from '@/sync/drafts';
 import { type SyncClient, useSyncClient } from '@/sync/SyncClient';
 import { playCommitHaptic } from '@/utils/haptics';
 
@@ -12,11 +13,7 @@ import { erasePatientWrite } from './writes';
 
 /** Removes her drafts and refused writes. The name of a patient's draft contains her id. */
 async function removeUnsentWork({ store, outbox }: SyncClient, patientId: string): Promise<void> {
-  for (const name of await store.listNames('drafts')) {
-    if (name.includes(patientId)) {
-      await store.removeEntry('drafts', name);
-    }
-  }
+  await removeDraftsOfRow(store, patientId);
   for (const { item } of outbox.state.getState().refusedGroups) {
     if (JSON.stringify(item.input).includes(patientId)) {
       await outbox.discardRefusedItem(item.id);

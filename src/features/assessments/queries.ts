@@ -53,6 +53,7 @@ export const openRiskFlagsQuery: QueryDefinition<RiskFlag[]> = {
   resource: 'risk-flags',
   name: 'open',
   isPersisted: true,
+  listsUnsentRows: true,
   fetchData: (api) => readBody(api.GET('/risk-flags')),
 };
 

@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useDraftForm } from '@/components/forms/useDraftForm';
 import { EMPTY_NOTE_TEXTS, NOTE_FIELD_NAMES, type NoteTexts } from '@/features/records/noteTexts';
 import type { Session } from '@/features/scheduling/queries';
 import type { StoredDraft } from '@/sync/useStoredDraft';
-import { pickChanges } from '@/utils/rows';
 
 /** Holds only the edited fields, so a summary that arrives later fills the others. */
 export type SummaryDraft = StoredDraft<Partial<NoteTexts>>;
@@ -16,16 +15,7 @@ export function getDraftName(recordingId: string, session: Session): string {
 
 /** The four fields: the user's stored edits over `summary`, which is null until it is generated. */
 export function useSummaryForm(draft: SummaryDraft, summary: NoteTexts | null): UseFormReturn<NoteTexts> {
-  const generatedTexts = summary ?? EMPTY_NOTE_TEXTS;
-  const completeDraft = useMemo(
-    () => ({
-      ...draft,
-      initialValues: { ...generatedTexts, ...draft.initialValues },
-      saveValues: (texts: NoteTexts) => draft.saveValues(pickChanges(generatedTexts, texts)),
-    }),
-    [draft, generatedTexts],
-  );
-  const form = useDraftForm(completeDraft, generatedTexts);
+  const form = useDraftForm(draft, summary ?? EMPTY_NOTE_TEXTS, { storesOnlyChanges: true });
   const isSummaryApplied = useRef(summary !== null);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { i18next } from '@/i18n';
 import type { RouteTarget } from '@/routes';
 import type { Tone } from '@/theme';
 import { formatDate } from '@/utils/dateFormatting';
-import { convertDecimalToInput } from '@/utils/money';
+import { convertToCents, formatCents } from '@/utils/money';
 import { capitalizeText } from '@/utils/text';
 
 import type { HistoryEvent } from './queries';
@@ -59,7 +59,7 @@ export function describeHistoryEvent(event: HistoryEvent, patientId: string): Ev
       return {
         icon: 'wallet-outline',
         tone: 'success',
-        detail: convertDecimalToInput(event.detail),
+        detail: formatCents(convertToCents(event.detail)),
         route: { name: 'Payment', params: { paymentId: event.id } },
       };
     case 'export':

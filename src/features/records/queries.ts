@@ -1,5 +1,5 @@
 import { readBody, type Schemas } from '@/api/client';
-import type { PaginatedQueryDefinition, QueryDefinition } from '@/sync/definitions';
+import type { PaginatedQueryDefinition, QueryDefinition, RowByIdQueryDefinition } from '@/sync/definitions';
 import { getYear, type PlainMonth } from '@/utils/plainDates';
 
 /** A note from a list has no `transcript`. */
@@ -22,10 +22,10 @@ export const noteSearchQuery: PaginatedQueryDefinition<Note, { patient: string; 
     readBody(api.POST('/notes/search', { body: { ...search, cursor: Number(cursor ?? 0) } })),
 };
 
-/** Holds a list of at most one note, so that a pending create can add to it. Read it with `useNote`. */
-export const noteByIdQuery: QueryDefinition<Note[], string> = {
+export const noteByIdQuery: RowByIdQueryDefinition<Note> = {
   resource: 'notes',
   name: 'detail',
+  listQueries: [patientNotesQuery, noteSearchQuery],
   fetchData: async (api, id) => [await readBody(api.GET('/notes/{id}', { params: { path: { id } } }))],
 };
 
@@ -39,13 +39,16 @@ export const noteRevisionsQuery: PaginatedQueryDefinition<Schemas['NoteRevision'
 export const lastPlanQuery: QueryDefinition<Schemas['LastPlan'], string> = {
   resource: 'notes',
   name: 'lastPlan',
+  sourceResources: ['sessions'],
   fetchData: (api, session) => readBody(api.GET('/notes/last-plan', { params: { query: { session } } })),
 };
 
 export const sessionNotesQuery: QueryDefinition<Schemas['SessionNote'][], PlainMonth> = {
   resource: 'notes',
   name: 'bySession',
+  sourceResources: ['sessions'],
   isPersisted: true,
+  listsUnsentRows: true,
   fetchData: (api, month) => {
     const query = { year: getYear(month), month: Number(month.slice(-2)) };
     return readBody(api.GET('/notes/by-session', { params: { query } }));
@@ -89,6 +92,15 @@ export const anamnesesQuery: QueryDefinition<Anamnesis[], string> = {
 export const historyQuery: PaginatedQueryDefinition<HistoryEvent, string> = {
   resource: 'history',
   name: 'byPatient',
+  sourceResources: [
+    'anamneses',
+    'assessment-results',
+    'documents',
+    'notes',
+    'payments',
+    'record-exports',
+    'sessions',
+  ],
   fetchPage: (api, patient, cursor) =>
     readBody(api.GET('/history', { params: { query: { patient, cursor } } })),
 };

@@ -44,7 +44,7 @@ function describeNoteText(text: Schemas['NoteTextRequest']): WriteDescription['d
 
 export const createNoteWrite: WriteDefinition<Schemas['ProgressNoteRequest']> = {
   kind: 'note.create',
-  resources: ['notes', 'history'],
+  resources: ['notes'],
   send: (api, body) => api.POST('/notes', { body }),
   getRowIds: ({ id }) => [id],
   getCreatedId: ({ id }) => id,
@@ -70,9 +70,9 @@ export const createNoteWrite: WriteDefinition<Schemas['ProgressNoteRequest']> = 
     title: i18next.t('records:writes.createNote', { name: getPatientName(request.patient) }),
     details: describeNoteText(request),
   }),
-  getEditRoute: ({ patient }, refusedItemId) => ({
+  getEditRoute: (note, refusedItemId) => ({
     name: 'WriteNote',
-    params: { patientId: patient, refusedItemId },
+    params: { patientId: note.patient, isClosing: note.is_closing, refusedItemId },
   }),
 };
 

@@ -1,13 +1,10 @@
 import { readBody, type Schemas } from '@/api/client';
-import type { PaginatedQueryDefinition, QueryDefinition } from '@/sync/definitions';
+import type { PaginatedQueryDefinition, QueryDefinition, RowByIdQueryDefinition } from '@/sync/definitions';
 
 export type SupervisionCase = Schemas['SupervisionCase'];
 export type Opinion = Schemas['Opinion'];
 export type SupervisionGroup = Schemas['SupervisionGroup'];
 export type Meeting = Schemas['Meeting'];
-
-/** Holds a list of at most one row, so that a pending create can add to it. Read it with `useRowById`. */
-export type RowByIdQuery<Row> = QueryDefinition<Row[], string>;
 
 export const casesQuery: PaginatedQueryDefinition<SupervisionCase> = {
   resource: 'supervision-cases',
@@ -15,9 +12,10 @@ export const casesQuery: PaginatedQueryDefinition<SupervisionCase> = {
   fetchPage: (api, _, cursor) => readBody(api.GET('/supervision-cases', { params: { query: { cursor } } })),
 };
 
-export const caseByIdQuery: RowByIdQuery<SupervisionCase> = {
+export const caseByIdQuery: RowByIdQueryDefinition<SupervisionCase> = {
   resource: 'supervision-cases',
   name: 'detail',
+  listQueries: [casesQuery],
   fetchData: async (api, id) => [
     await readBody(api.GET('/supervision-cases/{id}', { params: { path: { id } } })),
   ],
@@ -31,21 +29,24 @@ export const opinionsQuery: PaginatedQueryDefinition<Opinion, { case?: string }>
     readBody(api.GET('/opinions', { params: { query: { ...filters, cursor } } })),
 };
 
-export const opinionByIdQuery: RowByIdQuery<Opinion> = {
+export const opinionByIdQuery: RowByIdQueryDefinition<Opinion> = {
   resource: 'opinions',
   name: 'detail',
+  listQueries: [opinionsQuery],
   fetchData: async (api, id) => [await readBody(api.GET('/opinions/{id}', { params: { path: { id } } }))],
 };
 
 export const groupsQuery: QueryDefinition<SupervisionGroup[]> = {
   resource: 'supervision-groups',
   name: 'list',
+  listsUnsentRows: true,
   fetchData: (api) => readBody(api.GET('/supervision-groups')),
 };
 
-export const groupByIdQuery: RowByIdQuery<SupervisionGroup> = {
+export const groupByIdQuery: RowByIdQueryDefinition<SupervisionGroup> = {
   resource: 'supervision-groups',
   name: 'detail',
+  listQueries: [groupsQuery],
   fetchData: async (api, id) => [
     await readBody(api.GET('/supervision-groups/{id}', { params: { path: { id } } })),
   ],
@@ -61,11 +62,13 @@ export const meetingsQuery: PaginatedQueryDefinition<Meeting, { group?: string }
 export const upcomingMeetingsQuery: QueryDefinition<Meeting[]> = {
   resource: 'meetings',
   name: 'upcoming',
+  listsUnsentRows: true,
   fetchData: (api) => readBody(api.GET('/meetings/upcoming')),
 };
 
-export const meetingByIdQuery: RowByIdQuery<Meeting> = {
+export const meetingByIdQuery: RowByIdQueryDefinition<Meeting> = {
   resource: 'meetings',
   name: 'detail',
+  listQueries: [meetingsQuery, upcomingMeetingsQuery],
   fetchData: async (api, id) => [await readBody(api.GET('/meetings/{id}', { params: { path: { id } } }))],
 };

@@ -6,11 +6,12 @@ import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { useOverlay } from '@/components/overlays/OverlayProvider';
 import type { RouteTarget } from '@/routes';
 import { useOpenRoute } from '@/routes/useOpenRoute';
+import { usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { EntityEmptyState } from './components/EntityEmptyState';
 import { CaseRow } from './components/EntityRows';
 import type { EntityKind } from './entityKinds';
-import { useCases } from './useSupervisionLists';
+import { casesQuery } from './queries';
 
 const FORM_ROUTES: Record<Exclude<EntityKind, 'opinions'>, RouteTarget> = {
   cases: { name: 'NewSupervisionCase', params: undefined },
@@ -23,7 +24,7 @@ function OpinionCaseSheet({ onClose }: { onClose: (formRoute?: RouteTarget) => v
   return (
     <BottomSheet title={t('opinions.caseQuestion')} onDismiss={onClose} isFullHeight>
       <QueryList
-        query={useCases()}
+        query={usePaginatedQuery(casesQuery)}
         layout="grouped"
         renderRow={(row) => (
           <CaseRow

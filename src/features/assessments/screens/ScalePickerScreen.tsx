@@ -8,13 +8,13 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Banner } from '@/components/ui/Banner';
+import { RadioCard } from '@/components/ui/RadioCard';
 import { Column } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { type Patient, usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { getFirstName, joinDetails } from '@/utils/text';
 
-import { RadioCard } from '../components/RadioCard';
 import { ScaleCredit } from '../components/ScaleCredit';
 import { type Scale, useScales } from '../queries';
 import { useInvitationSending } from '../useInvitationSending';

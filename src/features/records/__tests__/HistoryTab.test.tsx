@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '@test/actions';
+import { pressButton } from '@test/actions';
 import { buildNote } from '@test/factories/records';
 import { renderApp } from '@test/renderApp';
 
@@ -35,13 +35,15 @@ it('opens the note of an event', async () => {
   expect(await screen.findByText('Duas crises na semana')).toBeOnTheScreen();
 });
 
-it('reloads when the tab is opened again', async () => {
-  const { server } = await renderHistoryTab('note', '2027-04-13');
-  await screen.findByText('Note written');
-  server.handlers['GET /history'] = buildPage('export', '');
+it.each(['anamneses', 'assessment-results', 'documents', 'notes', 'payments', 'record-exports', 'sessions'])(
+  'reloads when the server invalidates %s',
+  async (resource) => {
+    const { server } = await renderHistoryTab('note', '2027-04-13');
+    await screen.findByText('Note written');
+    server.handlers['GET /history'] = buildPage('export', '');
 
-  await selectTab('Notes');
-  await selectTab('History');
+    await act(() => server.broadcastInvalidation(resource));
 
-  expect(await screen.findByText('Record exported')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Record exported')).toBeOnTheScreen();
+  },
+);

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@test/actions';
+import { fillField, pressButton, selectTab } from '@test/actions';
 import { buildNote } from '@test/factories/records';
 import { buildSession } from '@test/factories/sessions';
+import { createErrorResponse } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
 
 const STATUS_ROUTE = 'POST /sessions/session-1/status';
@@ -55,6 +56,60 @@ it('reopens the session on undo', async () => {
   await waitFor(() =>
     expect(server.getBodies('POST /sessions/reopen')).toEqual([{ session_ids: ['session-1'] }]),
   );
+});
+
+it('resends a refused note without its deleted session', async () => {
+  const { server } = await renderSessionDetail(undefined, {
+    'POST /notes': ({ body }) => (body.session ? createErrorResponse(400, 'does_not_exist')() : {}),
+  });
+  await screen.findByRole('button', { name: 'Write a note' });
+  await act(() => server.setConnected(false));
+  await saveSessionNote();
+  await act(() => server.setConnected(true));
+  await pressButton(/1 change was not accepted/);
+  await pressButton('Edit');
+
+  await pressButton('Save to the record');
+
+  await waitFor(() =>
+    expect(server.getBodies('POST /notes').map((note) => note.session)).toEqual(['session-1', undefined]),
+  );
+});
+
+describe("a session's draft in the Notes tab", () => {
+  async function closeDraft() {
+    const { server } = await renderSessionDetail();
+    await pressButton('Write a note');
+    await fillField('Main complaint', 'Insônia');
+    await pressButton('Close');
+    await pressButton('Back');
+    return server;
+  }
+
+  async function openDraftFromRecord() {
+    await selectTab('Patients');
+    await pressButton(/Marina Albuquerque/);
+    await pressButton(/draft is not in the record yet/);
+  }
+
+  it('reopens with its text', async () => {
+    await closeDraft();
+
+    await openDraftFromRecord();
+
+    expect(await screen.findByLabelText('Main complaint')).toHaveDisplayValue('Insônia');
+  });
+
+  it('is saved as a standalone note after its session was deleted', async () => {
+    const server = await closeDraft();
+    delete server.handlers['GET /sessions/session-1'];
+    await openDraftFromRecord();
+
+    await pressButton('Save to the record');
+
+    await screen.findByText('Note saved');
+    expect(server.getBodies('POST /notes')).toEqual([expect.not.objectContaining({ session: 'session-1' })]);
+  });
 });
 
 it('shows the last treatment plan', async () => {

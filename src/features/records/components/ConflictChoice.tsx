@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { RadioCard } from '@/components/ui/RadioCard';
 import { SectionLabel } from '@/components/ui/RowGroup';
-import { Column, Row } from '@/components/ui/Stack';
-import { Touchable } from '@/components/ui/Touchable';
+import { Column } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 
 import { FieldText } from './FieldText';
@@ -33,24 +31,16 @@ export function ConflictChoice({ control, name, texts }: ConflictChoiceProps): R
   return (
     <Column role="radiogroup" aria-label={t(`fields.${name}`)} gap="sm">
       <SectionLabel text={t(`fields.${name}`)} />
-      {TEXT_SOURCES.map((source) => {
-        const isSelected = source === selectedSource;
-        return (
-          <Touchable key={source} role="radio" aria-checked={isSelected} onPress={() => onChange(source)}>
-            <Card isHighlighted={isSelected}>
-              <Row gap="sm">
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={22}
-                  color={isSelected ? 'accentText' : 'textSecondary'}
-                />
-                <Typography variant="rowTitle">{t(`conflict.${source}`)}</Typography>
-              </Row>
-              <FieldText name={name} value={texts[source]} />
-            </Card>
-          </Touchable>
-        );
-      })}
+      {TEXT_SOURCES.map((source) => (
+        <RadioCard
+          key={source}
+          isSelected={source === selectedSource}
+          onSelect={() => onChange(source)}
+          details={<FieldText name={name} value={texts[source]} />}
+        >
+          <Typography variant="rowTitle">{t(`conflict.${source}`)}</Typography>
+        </RadioCard>
+      ))}
       {error && (
         <Typography role="alert" variant="secondary" color="danger">
           {error.message}

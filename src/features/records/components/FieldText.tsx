@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LongText } from '@/components/ui/LongText';
 import { Typography } from '@/components/ui/Typography';
 
-import { LongText } from './LongText';
 import { formatFieldValue, type TextFieldName } from '../textFields';
 
 export function FieldText({ name, value }: { name: TextFieldName; value: string }): ReactNode {

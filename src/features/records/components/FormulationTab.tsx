@@ -10,17 +10,18 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LongText } from '@/components/ui/LongText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import type { Patient } from '@/features/patients/queries';
+import { useHasDraft } from '@/sync/drafts';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { joinDetails } from '@/utils/text';
 
-import { LongText } from './LongText';
 import { RevisionsRow } from './RevisionsRow';
-import { getFormulationDraftName, useHasDraft } from '../drafts';
+import { getFormulationDraftName } from '../draftNames';
 import { type Formulation, formulationQuery } from '../queries';
 import { getFormulationRowId } from '../writes';
 
@@ -67,7 +68,7 @@ function FormulationContent({
 }
 
 export function FormulationTab({ patient }: { patient: Patient }): ReactNode {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
   const query = useServerQuery(formulationQuery, patient.id);
   const hasDraft = useHasDraft(getFormulationDraftName(patient.id));
@@ -84,7 +85,7 @@ export function FormulationTab({ patient }: { patient: Patient }): ReactNode {
         <ScreenFooter>
           <ActionButton
             icon="create-outline"
-            label={hasDraft ? t('drafts.continue') : editLabel}
+            label={hasDraft ? t('common:drafts.continue') : editLabel}
             onPress={() => navigation.navigate('EditFormulation', { patientId: patient.id })}
           />
         </ScreenFooter>

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/data/QueryList';
@@ -10,7 +10,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Patient } from '@/features/patients/queries';
 import { useOpenRoute } from '@/routes/useOpenRoute';
-import { useSyncClient } from '@/sync/SyncClient';
 import { type AccountCalendar, useAccountCalendar } from '@/sync/useAccount';
 import { usePaginatedQuery } from '@/sync/useServerQuery';
 import { formatRelativeDate } from '@/utils/dateFormatting';
@@ -50,16 +49,8 @@ function HistoryRow({ event, patientId }: { event: HistoryEvent; patientId: stri
 export function HistoryTab({ patient }: { patient: Patient }): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
-  const { queryClient } = useSyncClient();
   const { currentDate, toLocal } = useAccountCalendar();
   const query = usePaginatedQuery(historyQuery, patient.id);
-
-  // The features that add events invalidate only their own resources.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.invalidateQueries({ queryKey: [historyQuery.resource] }, { cancelRefetch: false });
-    }, [queryClient]),
-  );
 
   return (
     <QueryList

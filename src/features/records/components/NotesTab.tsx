@@ -10,53 +10,48 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchInput } from '@/components/ui/SearchInput';
 import type { Patient } from '@/features/patients/queries';
-import { usePaginatedQuery, usePendingUpdates } from '@/sync/useServerQuery';
+import { useDraftNames } from '@/sync/drafts';
+import { usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { NotePreview } from './NotePreview';
-import { getNewNoteDraftName, useHasDraft } from '../drafts';
-import { type Note, patientNotesQuery } from '../queries';
+import { findNewNoteDrafts, getNewNoteDraftName } from '../draftNames';
+import { patientNotesQuery } from '../queries';
 import { useNoteSearch } from '../useNoteSearch';
 
-const NO_NOTES: Note[] = [];
-
-function WriteNoteButton(params: { patientId: string; isClosing: boolean }): ReactNode {
-  const { t } = useTranslation('records');
-  const navigation = useNavigation();
-  const hasDraft = useHasDraft(getNewNoteDraftName(params));
-  const newNoteLabel = t(params.isClosing ? 'closing.write' : 'notes.write');
-  return (
-    <ActionButton
-      icon={hasDraft ? 'create-outline' : 'add'}
-      label={hasDraft ? t('drafts.continue') : newNoteLabel}
-      onPress={() => navigation.navigate('WriteNote', params)}
-    />
-  );
-}
-
 export function NotesTab({ patient }: { patient: Patient }): ReactNode {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'common']);
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const { searchWords, query: searchQuery } = useNoteSearch(patient.id, searchText);
   const notesQuery = usePaginatedQuery(patientNotesQuery, patient.id);
-  // Notes are not stored on the device, so without the server only those in the outbox can be listed.
-  const pendingNotes = usePendingUpdates(patientNotesQuery, patient.id, NO_NOTES);
-  const showsOnlyPending = !notesQuery.data && notesQuery.error !== null && pendingNotes.length > 0;
-  const notes = showsOnlyPending ? pendingNotes : notesQuery.data;
   const isSearching = searchWords.length > 0;
+
+  const isClosing = patient.archived && !notesQuery.data?.[0]?.is_closing;
+  const newNoteParams = { patientId: patient.id, isClosing };
+  const newNoteDraftName = getNewNoteDraftName(newNoteParams);
+  const draftNames = useDraftNames();
+  const hasDraft = draftNames.includes(newNoteDraftName);
+  const otherDraftNames = draftNames.filter((name) => name !== newNoteDraftName);
+  const [otherDraft] = findNewNoteDrafts(otherDraftNames, patient.id);
 
   return (
     <>
       <QueryList
-        query={isSearching ? searchQuery : { ...notesQuery, data: notes }}
+        query={isSearching ? searchQuery : notesQuery}
         layout="cards"
         renderRow={(note) => <NotePreview note={note} searchWords={searchWords} />}
         header={
           <>
             <SyncBanner />
-            {showsOnlyPending && (
-              <Banner tone="info" icon="eye-off-outline" message={t('notes.onlyPending')} />
+            {otherDraft && (
+              <Banner
+                tone="warning"
+                icon="create-outline"
+                message={t('notes.unsavedDraft')}
+                onPress={() => navigation.navigate('WriteNote', otherDraft)}
+              />
             )}
-            {Boolean(notesQuery.data?.length) && (
+            {(isSearching || Boolean(notesQuery.data?.length)) && (
               <SearchInput placeholder={t('notes.search')} value={searchText} onChange={setSearchText} />
             )}
           </>
@@ -78,7 +73,11 @@ export function NotesTab({ patient }: { patient: Patient }): ReactNode {
         }
       />
       <ScreenFooter>
-        <WriteNoteButton patientId={patient.id} isClosing={patient.archived && !notes?.[0]?.is_closing} />
+        <ActionButton
+          icon={hasDraft ? 'create-outline' : 'add'}
+          label={hasDraft ? t('common:drafts.continue') : t(isClosing ? 'closing.write' : 'notes.write')}
+          onPress={() => navigation.navigate('WriteNote', newNoteParams)}
+        />
       </ScreenFooter>
     </>
   );

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { Session } from '@/features/scheduling/queries';
+import { useHasDraft } from '@/sync/drafts';
 
-import { getNewNoteDraftName, useHasDraft } from '../drafts';
+import { getNewNoteDraftName } from '../draftNames';
 import { useSessionNoteId } from '../useSessionNoteId';
 
 export function SessionNoteButton({ session }: { session: Session }): ReactNode {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
   const noteId = useSessionNoteId(session);
   const newNoteParams = { patientId: session.patient, sessionId: session.id };
@@ -30,7 +31,7 @@ export function SessionNoteButton({ session }: { session: Session }): ReactNode 
     <ActionButton
       variant={session.status === 'done' ? 'primary' : 'secondary'}
       icon="create-outline"
-      label={t(hasDraft ? 'drafts.continue' : 'notes.write')}
+      label={t(hasDraft ? 'common:drafts.continue' : 'notes.write')}
       onPress={() => navigation.navigate('WriteNote', newNoteParams)}
     />
   );

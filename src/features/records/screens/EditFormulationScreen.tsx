@@ -1,84 +1,59 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormTextCard } from '@/components/forms/FormTextCard';
-import { useDraftForm } from '@/components/forms/useDraftForm';
 import type { ScreenProps } from '@/routes';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { type StoredDraft, useStoredDraft } from '@/sync/useStoredDraft';
 
-import { DraftFormScreen } from '../components/DraftFormScreen';
-import { getFormulationDraftName } from '../drafts';
+import { RecordEditor } from '../components/RecordEditor';
+import { getFormulationDraftName } from '../draftNames';
 import { MAX_TEXT_LENGTH } from '../noteTexts';
-import { type Formulation, formulationQuery } from '../queries';
+import { formulationQuery } from '../queries';
+import { findDifferingFieldNames, FORMULATION_FIELD_NAMES } from '../textFields';
 import { editFormulationWrite } from '../writes';
 
 type EditValues = { body: string; base_revision_id: string };
 
-type FormulationFormProps = {
-  patientId: string;
-  formulation: Formulation;
-  draft: StoredDraft<EditValues>;
-  onConflict: (values: EditValues) => void;
-};
-
-function FormulationForm({ patientId, formulation, draft, onConflict }: FormulationFormProps): ReactNode {
+export function EditFormulationScreen({ navigation, route }: ScreenProps<'EditFormulation'>): ReactNode {
   const { t } = useTranslation(['records', 'common']);
+  const { patientId } = route.params;
   const outbox = useOutbox();
-  const [savedValues] = useState({ body: formulation.body, base_revision_id: formulation.revision_id });
-  const form = useDraftForm(draft, savedValues);
+  const query = useServerQuery(formulationQuery, patientId);
+  if (!query.data) {
+    return <FallbackScreen query={query} />;
+  }
 
-  async function saveEdit(values: EditValues): Promise<void> {
-    if (values.body.trim() !== savedValues.body.trim()) {
-      await outbox.submitWrite(editFormulationWrite, {
-        patientId,
-        edit: { ...values, revision_id: randomUUID() },
-      });
+  async function saveEdit(values: EditValues, savedValues: EditValues): Promise<void> {
+    if (findDifferingFieldNames(FORMULATION_FIELD_NAMES, values, savedValues).length > 0) {
+      const edit = { ...values, revision_id: randomUUID() };
+      await outbox.submitWrite(editFormulationWrite, { patientId, edit });
     }
   }
 
   return (
-    <DraftFormScreen
-      form={form}
-      draft={draft}
+    <RecordEditor
       patientId={patientId}
       title={t('formulation.title')}
-      submitLabel={t('formulation.save')}
+      draftName={getFormulationDraftName(patientId)}
+      savedValues={{ body: query.data.body, base_revision_id: query.data.revision_id }}
       successMessage={t('formulation.saved')}
       onSubmit={saveEdit}
-      onConflict={onConflict}
+      onConflict={(localText) => navigation.replace('FormulationConflict', { patientId, localText })}
     >
-      <FormTextCard
-        control={form.control}
-        name="body"
-        label={t('fields.body')}
-        placeholder={t('placeholders.body')}
-        maxLength={MAX_TEXT_LENGTH}
-        minLineCount={12}
-        findError={(text) => (text.trim() === '' ? t('common:errors.required') : undefined)}
-      />
-    </DraftFormScreen>
-  );
-}
-
-export function EditFormulationScreen({ navigation, route }: ScreenProps<'EditFormulation'>): ReactNode {
-  const { patientId } = route.params;
-  const query = useServerQuery(formulationQuery, patientId);
-  const draft = useStoredDraft<EditValues>(getFormulationDraftName(patientId));
-  if (!query.data) {
-    return <FallbackScreen query={query} />;
-  }
-  return (
-    draft && (
-      <FormulationForm
-        patientId={patientId}
-        formulation={query.data}
-        draft={draft}
-        onConflict={(localText) => navigation.replace('FormulationConflict', { patientId, localText })}
-      />
-    )
+      {(control) => (
+        <FormTextCard
+          control={control}
+          name="body"
+          label={t('fields.body')}
+          placeholder={t('placeholders.body')}
+          maxLength={MAX_TEXT_LENGTH}
+          minLineCount={12}
+          findError={(text) => (text.trim() === '' ? t('common:errors.required') : undefined)}
+        />
+      )}
+    </RecordEditor>
   );
 }

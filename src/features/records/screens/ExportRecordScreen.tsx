@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { readFile } from '@/api/client';
+import { type ApiClient, readFile } from '@/api/client';
+import { PdfExportButtons } from '@/components/data/PdfExportButtons';
 import { SyncBanner } from '@/components/data/SyncBanner';
-import { usePdfExport } from '@/components/data/usePdfExport';
 import { FieldRow } from '@/components/forms/FieldRow';
 import { FormSwitch } from '@/components/forms/FormChoices';
 import { FormDateTime } from '@/components/forms/FormDateTime';
@@ -13,13 +13,13 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ActionButton } from '@/components/ui/ActionButton';
 import { IconAvatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
+import type { SharedFile } from '@/services/sharing';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { addMonths, getMonth, getMonthRange } from '@/utils/plainDates';
 
@@ -56,7 +56,7 @@ export function ExportRecordScreen({
   const limitsNotes = sections.notes && hasPeriod;
   const isEmpty = !sections.anamnesis && !sections.formulation && !sections.notes;
 
-  const { share, print } = usePdfExport((api) => {
+  function fetchPdf(api: ApiClient): Promise<SharedFile> {
     const body = {
       id: randomUUID(),
       patient: params.patientId,
@@ -67,7 +67,7 @@ export function ExportRecordScreen({
       api.POST('/record-exports', { body, parseAs: 'arrayBuffer' }),
       t('export.fileName', { name }),
     );
-  });
+  }
 
   return (
     <Screen>
@@ -118,21 +118,7 @@ export function ExportRecordScreen({
         )}
       </ScreenContent>
       <ScreenFooter>
-        <ActionButton
-          icon="share-outline"
-          label={t('export.share')}
-          isBusy={share.isRunning}
-          isDisabled={isEmpty || print.isRunning}
-          onPress={share.run}
-        />
-        <ActionButton
-          variant="secondary"
-          icon="print-outline"
-          label={t('export.print')}
-          isBusy={print.isRunning}
-          isDisabled={isEmpty || share.isRunning}
-          onPress={print.run}
-        />
+        <PdfExportButtons fetchPdf={fetchPdf} isDisabled={isEmpty} />
       </ScreenFooter>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useSyncClient } from '@/sync/SyncClient';
 import { useServerQuery } from '@/sync/useServerQuery';
 
 import { ConflictForm } from '../components/ConflictForm';
-import { getFormulationDraftName } from '../drafts';
+import { getFormulationDraftName } from '../draftNames';
 import { conflictingFormulationQuery } from '../queries';
 import { FORMULATION_FIELD_NAMES } from '../textFields';
 import { editFormulationWrite } from '../writes';

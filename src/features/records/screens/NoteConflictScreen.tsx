@@ -6,7 +6,7 @@ import { useSyncClient } from '@/sync/SyncClient';
 import { useServerQuery } from '@/sync/useServerQuery';
 
 import { ConflictForm } from '../components/ConflictForm';
-import { getNoteDraftName } from '../drafts';
+import { getNoteDraftName } from '../draftNames';
 import { conflictingNoteQuery } from '../queries';
 import { NOTE_REVISION_FIELD_NAMES } from '../textFields';
 import { editNoteWrite } from '../writes';

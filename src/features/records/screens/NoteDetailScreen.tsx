@@ -12,6 +12,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { IconAvatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { LongText } from '@/components/ui/LongText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SplitTitle } from '@/components/ui/SplitTitle';
@@ -19,17 +20,17 @@ import { Column } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
+import { useHasDraft } from '@/sync/drafts';
 import { useAccountCalendar } from '@/sync/useAccount';
+import { useRowById } from '@/sync/useRowById';
 import { formatDate } from '@/utils/dateFormatting';
 import { getYear } from '@/utils/plainDates';
 
-import { LongText } from '../components/LongText';
 import { NoteChips } from '../components/NoteChips';
 import { RevisionsRow } from '../components/RevisionsRow';
-import { getNoteDraftName, useHasDraft } from '../drafts';
+import { getNoteDraftName } from '../draftNames';
 import { getFilledFieldNames } from '../noteTexts';
-import type { Note } from '../queries';
-import { useNote } from '../useNote';
+import { type Note, noteByIdQuery } from '../queries';
 
 const VIEWS = ['note', 'transcript'] as const;
 
@@ -101,13 +102,13 @@ function NoteLinks({ note }: { note: Note }): ReactNode {
 }
 
 function EditNoteButton({ note }: { note: Note }): ReactNode {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
   const hasDraft = useHasDraft(getNoteDraftName(note));
   return (
     <ActionButton
       icon="create-outline"
-      label={t(hasDraft ? 'drafts.continue' : 'notes.edit')}
+      label={t(hasDraft ? 'common:drafts.continue' : 'notes.edit')}
       onPress={() => navigation.navigate('EditNote', { noteId: note.id })}
     />
   );
@@ -115,7 +116,7 @@ function EditNoteButton({ note }: { note: Note }): ReactNode {
 
 export function NoteDetailScreen({ route: { params } }: ScreenProps<'NoteDetail'>): ReactNode {
   const { t } = useTranslation('records');
-  const query = useNote(params.noteId);
+  const query = useRowById(noteByIdQuery, params.noteId);
   const note = query.data;
 
   if (!note) {

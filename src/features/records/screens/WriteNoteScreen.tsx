@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormDateTime } from '@/components/forms/FormDateTime';
-import { useDraftForm } from '@/components/forms/useDraftForm';
 import { Banner } from '@/components/ui/Banner';
 import type { Session } from '@/features/scheduling/queries';
 import { useSession } from '@/features/scheduling/useSession';
@@ -13,84 +13,82 @@ import type { ScreenProps } from '@/routes';
 import type { RecordRoutes } from '@/routes/records';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox, useRefusedInput } from '@/sync/useOutbox';
-import { type StoredDraft, useStoredDraft } from '@/sync/useStoredDraft';
 
-import { DraftFormScreen } from '../components/DraftFormScreen';
 import { NoteFields } from '../components/NoteFields';
-import { getNewNoteDraftName } from '../drafts';
+import { RecordEditor } from '../components/RecordEditor';
+import { getNewNoteDraftName } from '../draftNames';
 import { NOTE_FIELD_NAMES } from '../noteTexts';
 import { buildFields } from '../textFields';
 import { useSessionCompletion } from '../useSessionCompletion';
 import { createNoteWrite } from '../writes';
 
-type NoteValues = Schemas['NoteTextRequest'];
-type WriteNoteFormProps = {
-  params: RecordRoutes['WriteNote'];
-  draft: StoredDraft<NoteValues>;
-  session?: Session;
-};
+type WriteNoteParams = RecordRoutes['WriteNote'];
 
-function WriteNoteForm({ params, draft, session }: WriteNoteFormProps): ReactNode {
+function NewNoteEditor({ params, session }: { params: WriteNoteParams; session?: Session }): ReactNode {
   const { t } = useTranslation('records');
   const outbox = useOutbox();
   const completeSession = useSessionCompletion();
   const { currentDate, toLocal } = useAccountCalendar();
   const refusedNote = useRefusedInput(createNoteWrite, params.refusedItemId);
-  const [id] = useState(randomUUID);
-  const form = useDraftForm(draft, {
-    clinical_date: refusedNote?.clinical_date ?? (session ? toLocal(session.start).date : currentDate),
-    ...buildFields(NOTE_FIELD_NAMES, (name) => refusedNote?.[name] ?? ''),
-  });
+  const [id] = useState(() => refusedNote?.id ?? randomUUID());
 
-  async function saveNote(values: NoteValues): Promise<void> {
-    const note = refusedNote ?? {
+  // A refused note is sent without its session: a deleted session would have it refused on every attempt.
+  async function saveNote(values: Schemas['NoteTextRequest']): Promise<void> {
+    const note = {
+      ...values,
       id,
       patient: params.patientId,
       session: session?.id,
       is_closing: params.isClosing,
     };
-    await outbox.submitWrite(createNoteWrite, { ...note, ...values }, params.refusedItemId);
+    await outbox.submitWrite(createNoteWrite, note, params.refusedItemId);
     await completeSession(session);
   }
 
   return (
-    <DraftFormScreen
-      form={form}
-      draft={draft}
+    <RecordEditor<Schemas['NoteTextRequest']>
       patientId={params.patientId}
       title={t(params.isClosing ? 'closing.title' : 'notes.newTitle')}
-      submitLabel={t('notes.save')}
+      draftName={getNewNoteDraftName(params)}
+      savedValues={{
+        clinical_date: refusedNote?.clinical_date ?? (session ? toLocal(session.start).date : currentDate),
+        ...buildFields(NOTE_FIELD_NAMES, (name) => refusedNote?.[name] ?? ''),
+      }}
       onSubmit={saveNote}
     >
-      {params.isClosing && <Banner tone="info" icon="flag-outline" message={t('closing.hint')} />}
-      <FormDateTime
-        control={form.control}
-        name="clinical_date"
-        mode="date"
-        label={t('fields.clinical_date')}
-      />
-      <NoteFields control={form.control} />
-    </DraftFormScreen>
+      {(control) => (
+        <>
+          {params.isClosing && <Banner tone="info" icon="flag-outline" message={t('closing.hint')} />}
+          <FormDateTime
+            control={control}
+            name="clinical_date"
+            mode="date"
+            label={t('fields.clinical_date')}
+          />
+          <NoteFields control={control} />
+        </>
+      )}
+    </RecordEditor>
   );
 }
 
-function SessionNoteForm({ sessionId, ...formProps }: WriteNoteFormProps & { sessionId: string }): ReactNode {
+/** A draft can outlive its session. It is then saved as a standalone note. */
+function SessionNoteEditor({ params, sessionId }: { params: WriteNoteParams; sessionId: string }): ReactNode {
   const query = useSession(sessionId);
+  if (hasErrorCode(query.error, 'not_found')) {
+    return <NewNoteEditor params={params} />;
+  }
   return query.data ? (
-    <WriteNoteForm {...formProps} session={query.data} />
+    <NewNoteEditor params={params} session={query.data} />
   ) : (
     <FallbackScreen query={query} />
   );
 }
 
 export function WriteNoteScreen({ route: { params } }: ScreenProps<'WriteNote'>): ReactNode {
-  const draft = useStoredDraft<NoteValues>(getNewNoteDraftName(params));
-  if (!draft) {
-    return null;
-  }
   return params.sessionId ? (
-    <SessionNoteForm params={params} draft={draft} sessionId={params.sessionId} />
+    <SessionNoteEditor params={params} sessionId={params.sessionId} />
   ) : (
-    <WriteNoteForm params={params} draft={draft} />
+    <NewNoteEditor params={params} />
   );
 }

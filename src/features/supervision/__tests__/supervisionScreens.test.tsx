@@ -115,9 +115,8 @@ describe('drafts', () => {
 
   it('does not restore a discarded draft', async () => {
     await reopenUnsavedCase();
-    await pressButton(/draft was restored/);
+    await pressButton('Discard draft');
     await pressButton('Discard');
-    await pressButton('Close');
 
     await openNewForm('New case');
 
@@ -132,6 +131,21 @@ describe('drafts', () => {
     await openNewForm('New case');
 
     expect(await screen.findByLabelText('Alias')).toHaveDisplayValue('');
+  });
+
+  it("keeps another device's change to a field that the draft did not edit", async () => {
+    const { server } = await renderSupervision();
+    await pressButton(/^Ipê/);
+    await pressButton('Edit case');
+    await fillField('Alias', 'Jatobá');
+    await pressButton('Close');
+    server.handlers['GET /supervision-cases/case-1'] = buildSupervisionCase({ summary: 'From the tablet.' });
+    await act(() => server.broadcastInvalidation('supervision-cases'));
+    await screen.findByText('From the tablet.');
+
+    await pressButton('Edit case');
+
+    expect(await screen.findByLabelText('Summary')).toHaveDisplayValue('From the tablet.');
   });
 
   it('removes the drafts of a deleted case', async () => {
@@ -216,15 +230,27 @@ describe('offline', () => {
   it('does not export an unsent opinion', async () => {
     await saveEarlierOpinion();
 
-    expect(await screen.findByRole('button', { name: 'Export PDF' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeDisabled();
   });
 
-  it('lists an unsent meeting although the list was never loaded', async () => {
+  async function saveMeeting() {
     const { server } = await renderSupervision();
     await openNewForm('New meeting');
     await act(() => server.setConnected(false));
     await pressButton('Save');
     await pressButton('Back');
+  }
+
+  it('says that a list of only unsent rows is incomplete', async () => {
+    await saveMeeting();
+
+    await pressButton('Meetings');
+
+    expect(await screen.findByText(/^The rest of this list/)).toBeOnTheScreen();
+  });
+
+  it('lists an unsent meeting although the list was never loaded', async () => {
+    await saveMeeting();
 
     await pressButton('Meetings');
 

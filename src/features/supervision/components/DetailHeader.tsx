@@ -7,6 +7,7 @@ import { useToast } from '@/components/overlays/ToastProvider';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { CircleButton } from '@/components/ui/CircleButton';
 import type { WriteDefinition } from '@/sync/definitions';
+import { removeDraftsOfRow } from '@/sync/drafts';
 import { useSyncClient } from '@/sync/SyncClient';
 import { playCommitHaptic } from '@/utils/haptics';
 
@@ -27,11 +28,6 @@ export function DetailHeader({ kind, rowId, deleteWrite, onEdit }: DetailHeaderP
   const { askConfirmation } = useDialogs();
   const showToast = useToast();
 
-  async function removeDrafts(): Promise<void> {
-    const draftNames = (await store.listNames('drafts')).filter((name) => name.includes(rowId));
-    await Promise.all(draftNames.map((name) => store.removeEntry('drafts', name)));
-  }
-
   async function deleteRow(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t(`${kind}.deleteQuestion`),
@@ -42,7 +38,7 @@ export function DetailHeader({ kind, rowId, deleteWrite, onEdit }: DetailHeaderP
     if (isConfirmed) {
       navigation.goBack();
       await outbox.queueWrite(deleteWrite, { id: rowId });
-      await removeDrafts();
+      await removeDraftsOfRow(store, rowId);
       playCommitHaptic();
       showToast({ message: t(`${kind}.deleted`) });
     }

@@ -8,15 +8,15 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import type { ScreenProps } from '@/routes';
+import { useRowById } from '@/sync/useRowById';
+import { usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { DetailHeader } from '../components/DetailHeader';
 import { DetailTitle } from '../components/DetailTitle';
 import { EntityEmptyState } from '../components/EntityEmptyState';
 import { OpinionCard } from '../components/EntityRows';
 import { TextCard } from '../components/TextCard';
-import { caseByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
-import { useOpinions } from '../useSupervisionLists';
+import { caseByIdQuery, opinionsQuery } from '../queries';
 import { deleteCaseWrite } from '../writes/caseWrites';
 
 export function CaseDetailScreen({
@@ -25,7 +25,7 @@ export function CaseDetailScreen({
 }: ScreenProps<'SupervisionCase'>): ReactNode {
   const { t } = useTranslation('supervision');
   const query = useRowById(caseByIdQuery, params.caseId);
-  const opinions = useOpinions({ case: params.caseId });
+  const opinions = usePaginatedQuery(opinionsQuery, { case: params.caseId });
   if (!query.data) {
     return <FallbackScreen query={query} />;
   }
@@ -49,7 +49,12 @@ export function CaseDetailScreen({
           </>
         }
         renderRow={(opinion, index) => (
-          <OpinionCard opinion={opinion} title={t('opinions.numbered', { number: index + 1 })} />
+          <OpinionCard
+            opinion={opinion}
+            title={
+              opinions.hasOnlyUnsentRows ? t('opinions.body') : t('opinions.numbered', { number: index + 1 })
+            }
+          />
         )}
         emptyState={<EntityEmptyState kind="opinions" />}
       />

@@ -7,18 +7,23 @@ import { FormInput } from '@/components/forms/FormInput';
 import { FormTextCard } from '@/components/forms/FormTextCard';
 import type { ScreenProps } from '@/routes';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { pickChanges } from '@/utils/rows';
 
-import { DraftEditor, type EditorProps } from '../components/DraftEditor';
+import { SupervisionEditor, type EditorProps } from '../components/SupervisionEditor';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits';
 import { caseByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
 import { type CaseFields, createCaseWrite, updateCaseWrite } from '../writes/caseWrites';
 
 function CaseEditor(props: EditorProps<CaseFields>): ReactNode {
   const { t } = useTranslation('supervision');
   return (
-    <DraftEditor {...props} getAnonymousText={({ alias, summary }) => `${alias}\n${summary}`}>
+    <SupervisionEditor
+      {...props}
+      subjectKind="cases"
+      subjectName={t('cases.subtitle')}
+      getAnonymousText={({ alias, summary }) => `${alias}\n${summary}`}
+    >
       {(control) => (
         <>
           <FormInput
@@ -38,7 +43,7 @@ function CaseEditor(props: EditorProps<CaseFields>): ReactNode {
           />
         </>
       )}
-    </DraftEditor>
+    </SupervisionEditor>
   );
 }
 
@@ -51,8 +56,8 @@ export function NewCaseScreen({ navigation }: ScreenProps<'NewSupervisionCase'>)
       title={t('cases.newTitle')}
       draftName="new-case"
       savedValues={{ alias: '', summary: '' }}
-      onSave={(values) => outbox.submitWrite(createCaseWrite, { id, ...values })}
-      onSaved={() => navigation.replace('SupervisionCase', { caseId: id })}
+      onSubmit={(values) => outbox.submitWrite(createCaseWrite, { id, ...values })}
+      onSubmitted={() => navigation.replace('SupervisionCase', { caseId: id })}
     />
   );
 }
@@ -69,8 +74,9 @@ export function EditCaseScreen({ route: { params } }: ScreenProps<'EditSupervisi
     <CaseEditor
       title={t('cases.editTitle')}
       draftName={`case/${id}`}
+      storesOnlyChanges
       savedValues={{ alias, summary }}
-      onSave={(values, savedValues) =>
+      onSubmit={(values, savedValues) =>
         outbox.submitWrite(updateCaseWrite, { id, changes: pickChanges(savedValues, values) })
       }
     />

@@ -8,15 +8,15 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import type { ScreenProps } from '@/routes';
+import { useRowById } from '@/sync/useRowById';
+import { usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { DetailHeader } from '../components/DetailHeader';
 import { DetailTitle } from '../components/DetailTitle';
 import { EntityEmptyState } from '../components/EntityEmptyState';
 import { MeetingRow } from '../components/EntityRows';
 import { MembersCard } from '../components/MembersCard';
-import { groupByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
-import { useMeetings } from '../useSupervisionLists';
+import { groupByIdQuery, meetingsQuery } from '../queries';
 import { deleteGroupWrite } from '../writes/groupWrites';
 
 export function GroupDetailScreen({
@@ -25,7 +25,7 @@ export function GroupDetailScreen({
 }: ScreenProps<'SupervisionGroup'>): ReactNode {
   const { t } = useTranslation('supervision');
   const query = useRowById(groupByIdQuery, params.groupId);
-  const meetings = useMeetings({ group: params.groupId });
+  const meetings = usePaginatedQuery(meetingsQuery, { group: params.groupId });
   if (!query.data) {
     return <FallbackScreen query={query} />;
   }

@@ -12,12 +12,12 @@ import { SectionLabel } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScreenProps } from '@/routes';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { SIZE, SPACING } from '@/theme';
 
-import { DraftEditor, type EditorProps } from '../components/DraftEditor';
+import { SupervisionEditor, type EditorProps } from '../components/SupervisionEditor';
 import { MAX_MEMBER_COUNT, MAX_NAME_LENGTH } from '../limits';
 import { groupByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
 import { createGroupWrite, type GroupFields, updateGroupWrite } from '../writes/groupWrites';
 
 // `useFieldArray` needs objects as elements.
@@ -67,14 +67,14 @@ function MemberFields({ control }: { control: Control<GroupFormValues> }): React
 function GroupEditor(props: EditorProps<GroupFormValues>): ReactNode {
   const { t } = useTranslation('supervision');
   return (
-    <DraftEditor {...props}>
+    <SupervisionEditor {...props} subjectKind="groups" subjectName={t('groups.subtitle')}>
       {(control) => (
         <>
           <FormInput control={control} name="name" label={t('groups.name')} maxLength={MAX_NAME_LENGTH} />
           <MemberFields control={control} />
         </>
       )}
-    </DraftEditor>
+    </SupervisionEditor>
   );
 }
 
@@ -87,8 +87,8 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewSupervisionGroup'
       title={t('groups.newTitle')}
       draftName="new-group"
       savedValues={{ name: '', members: [] }}
-      onSave={(values) => outbox.submitWrite(createGroupWrite, { id, ...convertToFields(values) })}
-      onSaved={() => navigation.replace('SupervisionGroup', { groupId: id })}
+      onSubmit={(values) => outbox.submitWrite(createGroupWrite, { id, ...convertToFields(values) })}
+      onSubmitted={() => navigation.replace('SupervisionGroup', { groupId: id })}
     />
   );
 }
@@ -105,8 +105,9 @@ export function EditGroupScreen({ route: { params } }: ScreenProps<'EditSupervis
     <GroupEditor
       title={t('groups.editTitle')}
       draftName={`group/${id}`}
+      storesOnlyChanges
       savedValues={{ name, members: members.map((memberName) => ({ name: memberName })) }}
-      onSave={(values) => outbox.submitWrite(updateGroupWrite, { id, changes: convertToFields(values) })}
+      onSubmit={(values) => outbox.submitWrite(updateGroupWrite, { id, changes: convertToFields(values) })}
     />
   );
 }

@@ -8,13 +8,14 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { ScreenProps } from '@/routes';
-import type { QueryResult } from '@/sync/useServerQuery';
+import { type QueryResult, usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { EntityEmptyState } from '../components/EntityEmptyState';
 import { CaseRow, GroupRow, MeetingRow, OpinionCard } from '../components/EntityRows';
 import type { EntityKind } from '../entityKinds';
+import { casesQuery, meetingsQuery, opinionsQuery } from '../queries';
 import { useEntityCreation } from '../useEntityCreation';
-import { useCases, useGroups, useMeetings, useOpinions } from '../useSupervisionLists';
+import { useGroups } from '../useGroups';
 
 type ListScreenProps<Row> = {
   kind: EntityKind;
@@ -54,7 +55,7 @@ export function CasesScreen({ navigation }: ScreenProps<'SupervisionCases'>): Re
   return (
     <ListScreen
       kind="cases"
-      query={useCases()}
+      query={usePaginatedQuery(casesQuery)}
       renderRow={(row) => (
         <CaseRow
           supervisionCase={row}
@@ -69,7 +70,7 @@ export function OpinionsScreen(): ReactNode {
   return (
     <ListScreen
       kind="opinions"
-      query={useOpinions({})}
+      query={usePaginatedQuery(opinionsQuery, {})}
       layout="cards"
       renderRow={(opinion) => <OpinionCard opinion={opinion} title={opinion.case_alias} />}
     />
@@ -84,7 +85,7 @@ export function MeetingsScreen(): ReactNode {
   return (
     <ListScreen
       kind="meetings"
-      query={useMeetings({})}
+      query={usePaginatedQuery(meetingsQuery, {})}
       renderRow={(meeting) => <MeetingRow meeting={meeting} />}
     />
   );

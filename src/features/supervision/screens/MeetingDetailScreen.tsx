@@ -8,6 +8,7 @@ import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
+import { useRowById } from '@/sync/useRowById';
 import { joinDetails } from '@/utils/text';
 
 import { DetailHeader } from '../components/DetailHeader';
@@ -16,7 +17,6 @@ import { MembersCard } from '../components/MembersCard';
 import { TextCard } from '../components/TextCard';
 import { type Meeting, meetingByIdQuery } from '../queries';
 import { useMeetingGroup } from '../useMeetingGroup';
-import { useRowById } from '../useRowById';
 import { deleteMeetingWrite } from '../writes/meetingWrites';
 
 function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {

@@ -10,15 +10,15 @@ import { FormTextCard } from '@/components/forms/FormTextCard';
 import type { ScreenProps } from '@/routes';
 import { type AccountCalendar, useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { type LocalDateTime, MINUTE_MS } from '@/utils/instants';
 import { pickChanges } from '@/utils/rows';
 import { useCurrentTime } from '@/utils/useCurrentTime';
 
-import { DraftEditor, type EditorProps } from '../components/DraftEditor';
+import { SupervisionEditor, type EditorProps } from '../components/SupervisionEditor';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { meetingByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
-import { useGroups } from '../useSupervisionLists';
+import { useGroups } from '../useGroups';
 import { createMeetingWrite, type MeetingFields, updateMeetingWrite } from '../writes/meetingWrites';
 
 const HOUR_MS = 60 * MINUTE_MS;
@@ -39,7 +39,12 @@ function MeetingEditor(props: EditorProps<MeetingFormValues>): ReactNode {
     ...(useGroups().data ?? []).map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
-    <DraftEditor {...props} getAnonymousText={({ notes }) => notes}>
+    <SupervisionEditor
+      {...props}
+      subjectKind="meetings"
+      subjectName={t('meetings.detailTitle')}
+      getAnonymousText={({ notes }) => notes}
+    >
       {(control) => (
         <>
           <FormSelect
@@ -49,7 +54,7 @@ function MeetingEditor(props: EditorProps<MeetingFormValues>): ReactNode {
             options={groupOptions}
             isOptional
           />
-          <FieldRow minWidths={[180, 100]}>
+          <FieldRow minWidths={[230, 110]}>
             <FormDateTime control={control} name="date" mode="date" label={t('date')} />
             <FormDateTime control={control} name="time" mode="time" label={t('meetings.time')} />
           </FieldRow>
@@ -63,7 +68,7 @@ function MeetingEditor(props: EditorProps<MeetingFormValues>): ReactNode {
           />
         </>
       )}
-    </DraftEditor>
+    </SupervisionEditor>
   );
 }
 
@@ -78,10 +83,10 @@ export function NewMeetingScreen({ navigation, route: { params } }: ScreenProps<
       title={t('meetings.newTitle')}
       draftName={`new-meeting/${params.groupId ?? ''}`}
       savedValues={{ group: params.groupId ?? null, ...calendar.toLocal(nextFullHour), notes: '' }}
-      onSave={(values) =>
+      onSubmit={(values) =>
         outbox.submitWrite(createMeetingWrite, { id, ...convertToFields(values, calendar) })
       }
-      onSaved={() => navigation.replace('Meeting', { meetingId: id })}
+      onSubmitted={() => navigation.replace('Meeting', { meetingId: id })}
     />
   );
 }
@@ -105,8 +110,9 @@ export function EditMeetingScreen({ route: { params } }: ScreenProps<'EditMeetin
     <MeetingEditor
       title={t('meetings.editTitle')}
       draftName={`meeting/${id}`}
+      storesOnlyChanges
       savedValues={{ group, ...calendar.toLocal(date), notes }}
-      onSave={saveChanges}
+      onSubmit={saveChanges}
     />
   );
 }

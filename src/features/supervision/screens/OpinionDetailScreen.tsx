@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readFile } from '@/api/client';
+import { type ApiClient, readFile } from '@/api/client';
 import { FallbackScreen } from '@/components/data/FallbackScreen';
-import { usePdfExport } from '@/components/data/usePdfExport';
+import { PdfExportButtons } from '@/components/data/PdfExportButtons';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
-import { ActionButton } from '@/components/ui/ActionButton';
-import { CircleButton } from '@/components/ui/CircleButton';
-import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/routes';
+import type { SharedFile } from '@/services/sharing';
 import { useIsPendingSync } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { formatDate } from '@/utils/dateFormatting';
 
 import { CaseAliasCard } from '../components/CaseAliasCard';
@@ -20,19 +19,20 @@ import { DetailHeader } from '../components/DetailHeader';
 import { DetailTitle } from '../components/DetailTitle';
 import { TextCard } from '../components/TextCard';
 import { type Opinion, opinionByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
 import { deleteOpinionWrite } from '../writes/opinionWrites';
 
 function ExportFooter({ opinion }: { opinion: Opinion }): ReactNode {
   const { t } = useTranslation('supervision');
   // The server renders the PDF, so it would hold the text from before an unsent edit.
   const isPendingSync = useIsPendingSync(opinion.id);
-  const { share, print } = usePdfExport((api) =>
-    readFile(
+
+  function fetchPdf(api: ApiClient): Promise<SharedFile> {
+    return readFile(
       api.GET('/opinions/{id}/pdf', { params: { path: { id: opinion.id } }, parseAs: 'arrayBuffer' }),
       t('opinions.fileName', { date: opinion.date }),
-    ),
-  );
+    );
+  }
+
   return (
     <ScreenFooter>
       {isPendingSync && (
@@ -40,23 +40,7 @@ function ExportFooter({ opinion }: { opinion: Opinion }): ReactNode {
           {t('opinions.exportAfterSync')}
         </Typography>
       )}
-      <Row gap="sm">
-        <Column isFlexible>
-          <ActionButton
-            icon="share-outline"
-            label={t('opinions.export')}
-            isBusy={share.isRunning}
-            isDisabled={isPendingSync}
-            onPress={share.run}
-          />
-        </Column>
-        <CircleButton
-          icon="print-outline"
-          label={t('opinions.print')}
-          isDisabled={isPendingSync || print.isRunning}
-          onPress={print.run}
-        />
-      </Row>
+      <PdfExportButtons fetchPdf={fetchPdf} isDisabled={isPendingSync} />
     </ScreenFooter>
   );
 }

@@ -8,13 +8,12 @@ import { FormTextCard } from '@/components/forms/FormTextCard';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { pickChanges } from '@/utils/rows';
 
-import { CaseAliasCard } from '../components/CaseAliasCard';
-import { DraftEditor, type EditorProps } from '../components/DraftEditor';
+import { SupervisionEditor, type EditorProps } from '../components/SupervisionEditor';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { caseByIdQuery, opinionByIdQuery } from '../queries';
-import { useRowById } from '../useRowById';
 import { createOpinionWrite, type OpinionFields, updateOpinionWrite } from '../writes/opinionWrites';
 
 function OpinionEditor({
@@ -23,10 +22,14 @@ function OpinionEditor({
 }: EditorProps<OpinionFields> & { caseAlias: string }): ReactNode {
   const { t } = useTranslation(['supervision', 'common']);
   return (
-    <DraftEditor {...editorProps} getAnonymousText={({ body }) => body}>
+    <SupervisionEditor
+      {...editorProps}
+      subjectKind="cases"
+      subjectName={caseAlias}
+      getAnonymousText={({ body }) => body}
+    >
       {(control) => (
         <>
-          <CaseAliasCard alias={caseAlias} />
           <FormDateTime control={control} name="date" mode="date" label={t('date')} />
           <FormTextCard
             control={control}
@@ -39,7 +42,7 @@ function OpinionEditor({
           />
         </>
       )}
-    </DraftEditor>
+    </SupervisionEditor>
   );
 }
 
@@ -59,10 +62,10 @@ export function NewOpinionScreen({ navigation, route: { params } }: ScreenProps<
       caseAlias={alias}
       draftName={`new-opinion/${params.caseId}`}
       savedValues={{ date: currentDate, body: '' }}
-      onSave={(values) =>
+      onSubmit={(values) =>
         outbox.submitWrite(createOpinionWrite, { id, case: params.caseId, case_alias: alias, ...values })
       }
-      onSaved={() => navigation.replace('Opinion', { opinionId: id })}
+      onSubmitted={() => navigation.replace('Opinion', { opinionId: id })}
     />
   );
 }
@@ -80,8 +83,9 @@ export function EditOpinionScreen({ route: { params } }: ScreenProps<'EditOpinio
       title={t('opinions.editTitle')}
       caseAlias={opinion.case_alias}
       draftName={`opinion/${opinion.case}/${opinion.id}`}
+      storesOnlyChanges
       savedValues={{ date: opinion.date, body: opinion.body }}
-      onSave={(values, savedValues) =>
+      onSubmit={(values, savedValues) =>
         outbox.submitWrite(updateOpinionWrite, { id: opinion.id, changes: pickChanges(savedValues, values) })
       }
     />

@@ -11,13 +11,14 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import { Row } from '@/components/ui/Stack';
 import type { TabScreenProps } from '@/routes';
+import { usePaginatedQuery, useServerQuery } from '@/sync/useServerQuery';
 
 import { EntityEmptyState } from '../components/EntityEmptyState';
 import { CaseRow } from '../components/EntityRows';
 import { NextMeetingCard } from '../components/NextMeetingCard';
 import { ENTITY_APPEARANCES } from '../entityKinds';
+import { casesQuery, upcomingMeetingsQuery } from '../queries';
 import { useEntityCreation } from '../useEntityCreation';
-import { useCases, useUpcomingMeetings } from '../useSupervisionLists';
 
 const RECENT_CASE_COUNT = 5;
 const SECTIONS = [
@@ -31,10 +32,10 @@ export function SupervisionScreen({ navigation }: TabScreenProps<'Supervision'>)
   const { t } = useTranslation('supervision');
   const { selectOption } = useDialogs();
   const openNewForm = useEntityCreation();
-  const cases = useCases();
-  const upcomingMeetings = useUpcomingMeetings();
+  const cases = usePaginatedQuery(casesQuery);
+  const upcomingMeetings = useServerQuery(upcomingMeetingsQuery);
 
-  async function askWhatToAdd(): Promise<void> {
+  async function openAddMenu(): Promise<void> {
     const selectedKind = await selectOption({
       title: t('home.add'),
       options: SECTIONS.map(({ kind }) => ({
@@ -54,6 +55,7 @@ export function SupervisionScreen({ navigation }: TabScreenProps<'Supervision'>)
       <QueryList
         query={{
           data: cases.data?.slice(0, RECENT_CASE_COUNT),
+          hasOnlyUnsentRows: cases.hasOnlyUnsentRows,
           error: cases.error,
           refetch: () => Promise.all([cases.refetch(), upcomingMeetings.refetch()]),
         }}
@@ -84,7 +86,7 @@ export function SupervisionScreen({ navigation }: TabScreenProps<'Supervision'>)
         )}
         emptyState={<EntityEmptyState kind="cases" onAdd={() => openNewForm('cases')} />}
       />
-      {cases.data?.length !== 0 && <FloatingButton label={t('home.add')} onPress={askWhatToAdd} />}
+      {cases.data?.length !== 0 && <FloatingButton label={t('home.add')} onPress={openAddMenu} />}
     </Screen>
   );
 }

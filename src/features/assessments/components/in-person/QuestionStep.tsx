@@ -6,6 +6,7 @@ import { ScreenContent } from '@/components/layout/ScreenContent';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CircleButton } from '@/components/ui/CircleButton';
+import { RadioCard } from '@/components/ui/RadioCard';
 import { Column, Row } from '@/components/ui/Stack';
 import { StepProgressBar } from '@/components/ui/StepProgressBar';
 import { Typography } from '@/components/ui/Typography';
@@ -13,7 +14,6 @@ import { SPACING } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import type { Answers, ScaleItem } from '../../queries';
-import { RadioCard } from '../RadioCard';
 
 type QuestionProps = { item: ScaleItem; value: number | undefined; onChange: (value: number) => void };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Column } from '@/components/ui/Stack';
-import { Typography } from '@/components/ui/Typography';
+import { Column } from './Stack';
+import { Typography } from './Typography';
 
 // Up to 3,000 characters that end at a line break, or failing that at a space.
 const TEXT_BLOCK_PATTERN = /[^]{1,3000}(?:\n|$)|[^]{1,3000}\S*/g;

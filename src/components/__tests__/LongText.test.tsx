@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { LongText } from '../components/LongText';
+import { LongText } from '../ui/LongText';
 
 it.each([
   ['lines', 'Uma linha do relato.\n', '\n'],

@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook } from '@/theme';
 
-type RadioCardProps = { isSelected: boolean; onSelect: () => void; children: ReactNode };
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
 
-export function RadioCard({ isSelected, onSelect, children }: RadioCardProps): ReactNode {
+type RadioCardProps = {
+  isSelected: boolean;
+  onSelect: () => void;
+  /** Takes the card's whole width, under `children`. */
+  details?: ReactNode;
+  children: ReactNode;
+};
+
+export function RadioCard({ isSelected, onSelect, details, children }: RadioCardProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect()}>
@@ -21,6 +28,7 @@ export function RadioCard({ isSelected, onSelect, children }: RadioCardProps): R
           />
           <Column isFlexible>{children}</Column>
         </Row>
+        {details}
       </Card>
     </Touchable>
   );
