@@ -10,6 +10,7 @@ import { useAuthState } from '@/features/accounts/AuthenticatorProvider';
 import { AppLockOffer } from '@/features/accounts/components/AppLockOffer';
 import { FinancesOfflineCache } from '@/features/finances/components/FinancesOfflineCache';
 import { OfflineCache } from '@/features/offline/components/OfflineCache';
+import { StorageErrorToast } from '@/features/offline/components/StorageErrorToast';
 import { RecordingProvider } from '@/features/recordings/RecordingProvider';
 import { SyncClientContext } from '@/sync/SyncClient';
 import { usePalette } from '@/theme';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactNode {
                     </RecordingProvider>
                     <OfflineCache />
                     <FinancesOfflineCache />
+                    <StorageErrorToast />
                     <AppLockOffer />
                   </OverlayProvider>
                 </ToastProvider>

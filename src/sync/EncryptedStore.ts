@@ -1,9 +1,13 @@
+import { createStore } from 'zustand';
+
 import type { Services } from '@/services/Services';
 
-export const FORMAT_VERSION = 1;
+import { isFirstChunkKey, readChunks, removeChunks, writeChunks } from './chunks';
+
+const FORMAT_VERSION = 1;
 
 /** Only `cache` can be fetched again. The other areas hold unsent work. */
-export type StoreArea = 'cache' | 'outbox' | 'drafts' | 'recordings';
+type StoreArea = 'cache' | 'outbox' | 'drafts' | 'recordings';
 
 type StorageServices = Pick<Services, 'cipher' | 'keyValueStorage' | 'secureStorage'>;
 type Envelope = { version: number; value: unknown };
@@ -14,6 +18,9 @@ function getKeyName(accountId: string): string {
 
 /** One account's JSON entries on the device, encrypted with a key that only the secure storage holds. */
 export class EncryptedStore {
+  /** `writeError` is set from a failed write of unsent work until the next one succeeds. */
+  readonly state = createStore<{ writeError: Error | undefined }>(() => ({ writeError: undefined }));
+
   private lastOperation: Promise<unknown> = Promise.resolve();
   private isErased = false;
 
@@ -36,7 +43,7 @@ export class EncryptedStore {
 
   readEntry<Value>(area: StoreArea, name: string): Promise<Value | undefined> {
     return this.runInOrder(async () => {
-      const ciphertext = await this.services.keyValueStorage.getItem(this.getStorageKey(area, name));
+      const ciphertext = await readChunks(this.services.keyValueStorage, this.getStorageKey(area, name));
       if (ciphertext === null) {
         return undefined;
       }
@@ -50,24 +57,32 @@ export class EncryptedStore {
     });
   }
 
+  /** A cache entry that cannot be stored is dropped. For any other area, a failure rejects. */
   writeEntry(area: StoreArea, name: string, value: unknown): Promise<void> {
+    const key = this.getStorageKey(area, name);
     const plaintext = JSON.stringify({ version: FORMAT_VERSION, value } satisfies Envelope);
     return this.runInOrder(async () => {
       // An editor that unmounts during sign-out must not leave a draft behind.
-      if (!this.isErased) {
-        const ciphertext = await this.services.cipher.encryptText(this.encryptionKey, plaintext);
-        await this.services.keyValueStorage.setItem(this.getStorageKey(area, name), ciphertext);
+      if (this.isErased) {
+        return;
+      }
+      if (area === 'cache') {
+        await this.writeText(key, plaintext).catch(() => this.removeByPrefix(key));
+      } else {
+        await this.writeUnsentWork(area, key, plaintext);
       }
     });
   }
 
   removeEntry(area: StoreArea, name: string): Promise<void> {
-    return this.runInOrder(() => this.services.keyValueStorage.removeItem(this.getStorageKey(area, name)));
+    return this.runInOrder(() => removeChunks(this.services.keyValueStorage, this.getStorageKey(area, name)));
   }
 
   listNames(area: StoreArea): Promise<string[]> {
     const prefix = this.getStorageKey(area, '');
-    return this.runInOrder(async () => (await this.listKeys(prefix)).map((key) => key.slice(prefix.length)));
+    return this.runInOrder(async () =>
+      (await this.listKeys(prefix)).filter(isFirstChunkKey).map((key) => key.slice(prefix.length)),
+    );
   }
 
   clearArea(area: StoreArea): Promise<void> {
@@ -81,6 +96,26 @@ export class EncryptedStore {
       await this.services.secureStorage.removeItem(getKeyName(this.accountId));
       await this.removeByPrefix(`${this.accountId}/`);
     });
+  }
+
+  private async writeText(key: string, plaintext: string): Promise<void> {
+    const ciphertext = await this.services.cipher.encryptText(this.encryptionKey, plaintext);
+    await writeChunks(this.services.keyValueStorage, key, ciphertext);
+  }
+
+  /** The storage can be full, so a failed write is repeated after evicting the cache. */
+  private async writeUnsentWork(area: StoreArea, key: string, plaintext: string): Promise<void> {
+    try {
+      await this.writeText(key, plaintext).catch(async () => {
+        await this.removeByPrefix(this.getStorageKey('cache', ''));
+        await this.writeText(key, plaintext);
+      });
+      this.state.setState({ writeError: undefined });
+    } catch (cause) {
+      const writeError = new Error(`An entry of area=${area} was not stored`, { cause });
+      this.state.setState({ writeError });
+      throw writeError;
+    }
   }
 
   private getStorageKey(area: StoreArea, name: string): string {

@@ -1,4 +1,4 @@
-export type Batcher<Item> = { add(item: Item): void; cancel(): void };
+type Batcher<Item> = { add(item: Item): void; cancel(): void };
 
 /** Collects distinct items, and passes them to `processItems` `delayMs` after the first one. */
 export function createBatcher<Item>(delayMs: number, processItems: (items: Item[]) => void): Batcher<Item> {

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NetworkError } from '@/api/errors';
+import { accountQuery } from '@/sync/accountQuery';
 import { useIsConnected, useOutboxState } from '@/sync/useOutbox';
+import { useServerQuery } from '@/sync/useServerQuery';
 
 import { Banner } from '../ui/Banner';
 
@@ -13,14 +16,17 @@ export function SyncBanner(): ReactNode {
   const isConnected = useIsConnected();
   const pendingCount = useOutboxState((state) => state.pendingItems.length);
   const refusedCount = useOutboxState((state) => state.items.length - state.pendingItems.length);
-  const isRetrying = useOutboxState((state) => state.failureCount > 0);
+  const isRetrying = useOutboxState((state) => state.isConnected && state.failureCount > 0);
+  // With a poor signal, the phone reports a connection while requests get no response.
+  const accountError = useServerQuery(accountQuery, undefined, { isEnabled: false }).error;
+  const isOffline = !isConnected || accountError instanceof NetworkError;
   return (
     <>
-      {(!isConnected || isRetrying) && (
+      {(isOffline || isRetrying) && (
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
-          message={t(isConnected ? 'sync.retrying' : 'sync.offline', { count: pendingCount })}
+          message={t(isRetrying ? 'sync.retrying' : 'sync.offline', { count: pendingCount })}
         />
       )}
       {refusedCount > 0 && (
