@@ -3016,7 +3016,7 @@ paths:
   /patients/{id}/archive:
     post:
       operationId: patients_archive_create
-      description: Patient actions that also change her sessions.
+      description: Patient actions that also change the patient's sessions.
       parameters:
       - in: path
         name: id
@@ -3045,7 +3045,7 @@ paths:
   /patients/{id}/reprice:
     post:
       operationId: patients_reprice_create
-      description: Patient actions that also change her sessions.
+      description: Patient actions that also change the patient's sessions.
       parameters:
       - in: path
         name: id
@@ -3074,7 +3074,7 @@ paths:
   /patients/{id}/restore:
     post:
       operationId: patients_restore_create
-      description: Patient actions that also change her sessions.
+      description: Patient actions that also change the patient's sessions.
       parameters:
       - in: path
         name: id
@@ -4685,6 +4685,58 @@ paths:
               schema:
                 $ref: '#/components/schemas/TaxSettings'
           description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /time-off:
+    post:
+      operationId: time_off_create
+      description: Time off affects later series renewals. `POST /sessions/cancel`
+        cancels the existing sessions.
+      tags:
+      - time-off
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeOffRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeOff'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /time-off/{id}:
+    delete:
+      operationId: time_off_destroy
+      description: Time off affects later series renewals. `POST /sessions/cancel`
+        cancels the existing sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - time-off
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Refused request
           content:
@@ -9764,6 +9816,44 @@ components:
       required:
       - city_code
       - regime
+    TimeOff:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - end_date
+      - id
+      - start_date
+    TimeOffRequest:
+      type: object
+      description: 'Takes the device''s `id` on create. An update ignores it: saving
+        another id would overwrite that row.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+      required:
+      - end_date
+      - id
+      - start_date
     UncoveredPayment:
       type: object
       properties:

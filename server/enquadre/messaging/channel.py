@@ -23,7 +23,7 @@ class TemplateReference(TypedDict):
 
 
 class MessageContent(TypedDict):
-    # What the recipient reads. Without `template`, it is delivered only within 24 h of her last message.
+    # Without `template`, it is delivered only within 24 h of the recipient's last message.
     text: str
     template: NotRequired[TemplateReference]
 

@@ -33,7 +33,7 @@ class OutgoingMessage(AccountOwnedModel):
     phone = models.CharField(max_length=16)
     # A MessageContent. It can hold a link token, so it is erased once it is no longer needed for a retry.
     content = EncryptedJSONField(null=True)
-    # The patient concerned, so that erasing her erases the message.
+    # Erasing this patient erases the message.
     patient_id = models.UUIDField(null=True)
     # The resources that display this message's state.
     resources = models.JSONField(default=list)

@@ -60,6 +60,13 @@ class Series(SessionTerms):
         ]
 
 
+class TimeOff(AccountOwnedModel):
+    """Days on which a series renewal creates its sessions as cancelled. Both dates are inclusive."""
+
+    start_date = models.DateField()
+    end_date = models.DateField()
+
+
 class Session(SessionTerms):
     start = models.DateTimeField()
     series = models.ForeignKey(Series, on_delete=models.CASCADE, null=True)

@@ -6,11 +6,11 @@ from itertools import islice
 from typing import Any
 
 from enquadre.core.account_scope import get_active_account
-from enquadre.scheduling.models import Series, Session
+from enquadre.scheduling.models import Series, Session, TimeOff
 from enquadre.scheduling.queries import lock_following_sessions
 from enquadre.scheduling.recurrence import compute_starts, generate_starts_after
-from enquadre.scheduling.sessions import set_session_fields
-from enquadre.scheduling.statuses import FINISHED_STATUSES
+from enquadre.scheduling.sessions import set_session_fields, set_session_status
+from enquadre.scheduling.statuses import FINISHED_STATUSES, SessionStatus
 
 RENEWAL_LEAD_TIME = timedelta(weeks=8)
 
@@ -39,7 +39,16 @@ def renew_series(series: Series, *, current_time: datetime) -> list[Session]:
             skips_holidays=series.skips_holidays,
         )
         sessions += _append_sessions(series, list(islice(starts, series.occurrence_count)))
+    _cancel_sessions_in_time_off(sessions)
     return sessions
+
+
+def _cancel_sessions_in_time_off(sessions: Sequence[Session]) -> None:
+    periods = TimeOff.objects.all()
+    for session in sessions:
+        session_date = get_active_account().convert_to_local_date(session.start)
+        if any(period.start_date <= session_date <= period.end_date for period in periods):
+            set_session_status(session, SessionStatus.CANCELLED)
 
 
 def _append_sessions(series: Series, starts: Sequence[datetime]) -> list[Session]:

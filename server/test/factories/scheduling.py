@@ -1,10 +1,10 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 
 import factory
 from django.utils import timezone
 
-from enquadre.scheduling.models import Modality, RecurrenceRule, Series, Session
+from enquadre.scheduling.models import Modality, RecurrenceRule, Series, Session, TimeOff
 from enquadre.scheduling.series import expand_new_series
 from test.factories.patients import PatientFactory
 
@@ -34,3 +34,11 @@ class SeriesFactory(SessionFactory):
         series = model_class(**fields)
         expand_new_series(series)
         return series
+
+
+class TimeOffFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = TimeOff
+
+    start_date = date(2027, 7, 12)
+    end_date = date(2027, 7, 23)

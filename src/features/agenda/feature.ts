@@ -9,6 +9,7 @@ import {
   changeStatusWrite,
   reopenSessionsWrite,
 } from '@/features/scheduling/statusWrites';
+import { createTimeOffWrite, deleteTimeOffWrite } from '@/features/scheduling/timeOffWrites';
 import type { AgendaRoutes } from '@/routes/agenda';
 
 import type { Feature } from '../Feature';
@@ -31,6 +32,8 @@ export const agendaFeature: Feature<AgendaRoutes> = {
     changeStatusWrite,
     createSeriesWrite,
     createSessionWrite,
+    createTimeOffWrite,
+    deleteTimeOffWrite,
     editSessionWrite,
     reopenSessionsWrite,
     setRenewalWrite,

@@ -5,7 +5,7 @@ from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 
 from enquadre.accounts.models import Account
-from enquadre.agenda.serializers.fields import validate_active_patient
+from enquadre.agenda.serializers.validators import validate_active_patient
 from enquadre.core.serializers import AccountOwnedSerializer, MoneyField
 from enquadre.core.validators import MAX_YEAR, MIN_YEAR, validate_year
 from enquadre.scheduling.models import (

@@ -3,11 +3,11 @@ from typing import Any
 from django.db.models import F, QuerySet
 from rest_framework import serializers
 
-from enquadre.agenda.serializers.fields import validate_active_patient
+from enquadre.agenda.serializers.validators import validate_active_patient
 from enquadre.core.serializers import AccountOwnedSerializer, MoneyField
 from enquadre.core.validators import validate_year
 from enquadre.messaging.models import MessageState
-from enquadre.scheduling.models import Session
+from enquadre.scheduling.models import Session, TimeOff
 from enquadre.scheduling.statuses import CLOSED_STATUSES, SessionStatus
 
 MAX_RANGE_DAY_COUNT = 366
@@ -92,6 +92,12 @@ class DateRangeSerializer(serializers.Serializer[Any]):
                 code="invalid_date_range",
             )
         return attrs
+
+
+class TimeOffSerializer(DateRangeSerializer, AccountOwnedSerializer[TimeOff]):
+    class Meta:
+        model = TimeOff
+        fields = ["id", "start_date", "end_date"]
 
 
 class UnresolvedSessionsSerializer(serializers.Serializer[Any]):

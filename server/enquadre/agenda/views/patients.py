@@ -22,7 +22,7 @@ class RepriceSerializer(serializers.Serializer[Any]):
 
 
 class PatientAgendaViewSet(AccountScopedViewSet[Patient]):
-    """Patient actions that also change her sessions."""
+    """Patient actions that also change the patient's sessions."""
 
     queryset = Patient.objects.all()
 

@@ -110,7 +110,7 @@ def test_renamed_patient_gets_new_initials(api_client, synced_session, google_ac
     assert google_account.list_live_events()[0]["summary"] == "M. C."
 
 
-def test_erased_patient_loses_her_events(synced_session, google_account, run_calendar_scan):
+def test_events_of_erased_patient_are_deleted(synced_session, google_account, run_calendar_scan):
     synced_session.patient.delete()
 
     run_calendar_scan()

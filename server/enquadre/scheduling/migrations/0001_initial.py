@@ -22,6 +22,28 @@ class Migration(migrations.Migration):
 
     operations = [
         migrations.CreateModel(
+            name="TimeOff",
+            fields=[
+                ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
+                ("created_at", models.DateTimeField(default=django.utils.timezone.now, editable=False)),
+                ("start_date", models.DateField()),
+                ("end_date", models.DateField()),
+                (
+                    "account",
+                    models.ForeignKey(
+                        default=enquadre.core.account_scope.get_active_account_id,
+                        editable=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to=settings.AUTH_USER_MODEL,
+                    ),
+                ),
+            ],
+            options={
+                "abstract": False,
+            },
+        ),
+        migrations.CreateModel(
             name="Series",
             fields=[
                 ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),

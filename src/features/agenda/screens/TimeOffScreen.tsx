@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { usePatientsById } from '@/features/patients/queries';
 import { sessionRangeQuery } from '@/features/scheduling/queries';
 import { isSessionOpen } from '@/features/scheduling/sessionStatus';
 import { cancelSessionsWrite, reopenSessionsWrite } from '@/features/scheduling/statusWrites';
+import { createTimeOffWrite, deleteTimeOffWrite } from '@/features/scheduling/timeOffWrites';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
@@ -40,12 +42,17 @@ export function TimeOffScreen({ navigation, route: { params } }: ScreenProps<'Ti
   const openSessions = isRangeValid ? query.data?.filter(isSessionOpen) : [];
   const sessionIds = openSessions?.map(({ id }) => id) ?? [];
 
-  async function cancelSessions(): Promise<void> {
+  async function takeTimeOff(): Promise<void> {
+    const timeOff = { id: randomUUID(), start_date: startDate, end_date: endDate };
+    await outbox.queueWrite(createTimeOffWrite, timeOff);
     await outbox.queueWrite(cancelSessionsWrite, { sessionIds });
     playCommitHaptic();
     showToast({
       message: t('timeOff.cancelled', { count: sessionIds.length }),
-      onUndo: () => outbox.queueWrite(reopenSessionsWrite, { sessionIds }),
+      async onUndo() {
+        await outbox.queueWrite(deleteTimeOffWrite, timeOff);
+        await outbox.queueWrite(reopenSessionsWrite, { sessionIds });
+      },
     });
     navigation.goBack();
   }
@@ -91,10 +98,10 @@ export function TimeOffScreen({ navigation, route: { params } }: ScreenProps<'Ti
       />
       <ScreenFooter>
         <ActionButton
-          variant="danger"
+          variant={sessionIds.length > 0 ? 'danger' : 'primary'}
           label={t('timeOff.cancel', { count: sessionIds.length })}
-          isDisabled={sessionIds.length === 0}
-          onPress={cancelSessions}
+          isDisabled={!isRangeValid || !openSessions}
+          onPress={takeTimeOff}
         />
       </ScreenFooter>
     </Screen>
