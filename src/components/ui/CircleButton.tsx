@@ -50,7 +50,7 @@ export function CircleButton({
 
 const useStyles = createStyleHook((palette) => ({
   labeled: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
-  label: { fontSize: 13 },
+  label: { fontSize: 12.5 },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

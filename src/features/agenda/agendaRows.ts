@@ -14,7 +14,15 @@ export type StatusFilter = DisplayStatus | 'all';
 export type AgendaSelection = { date: PlainDate; period: AgendaPeriod; statusFilter: StatusFilter };
 
 export type AgendaRow =
-  { id: string; kind: 'heading'; date: PlainDate } | { id: string; kind: 'session'; session: Session };
+  | { id: string; kind: 'earlierDays' }
+  | { id: string; kind: 'heading'; date: PlainDate }
+  | { id: string; kind: 'session'; session: Session };
+
+/** Replaces the days before `date` with one row, unless no later day has a heading. */
+function collapseEarlierDays(rows: AgendaRow[], date: PlainDate): AgendaRow[] {
+  const firstIndex = rows.findIndex((row) => row.kind === 'heading' && row.date >= date);
+  return firstIndex > 0 ? [{ id: 'earlierDays', kind: 'earlierDays' }, ...rows.slice(firstIndex)] : rows;
+}
 
 /** A week has a heading for each day with a session or a holiday. A week with no session has no rows. */
 export function buildAgendaRows(
@@ -33,7 +41,7 @@ export function buildAgendaRows(
       ? [{ id: date, kind: 'heading', date }, ...sessionRows]
       : [];
   });
-  return rows.some(({ kind }) => kind === 'session') ? rows : [];
+  return rows.some(({ kind }) => kind === 'session') ? collapseEarlierDays(rows, selectedDate) : [];
 }
 
 /** Returns the session that is in progress, or else the first that is still to come. */

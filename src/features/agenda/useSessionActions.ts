@@ -13,7 +13,7 @@ import { playCommitHaptic } from '@/utils/haptics';
 
 import { useFollowingSessionsQuestion } from './useFollowingSessionsQuestion';
 
-export type SessionActions = {
+type SessionActions = {
   changeStatus: (session: Session, status: ManualStatus) => Promise<void>;
   reopenSession: (session: Session) => Promise<void>;
 };

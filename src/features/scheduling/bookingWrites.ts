@@ -1,14 +1,17 @@
 import type { Schemas } from '@/api/client';
 import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
+import { convertToInstant, convertToLocal } from '@/utils/instants';
 
 import { seriesQuery, type Session } from './queries';
 import { SESSION_RESOURCES } from './resources';
 import { describeSessionFields } from './sessionDescriptions';
+import { isSessionOpen } from './sessionStatus';
 import {
   buildPendingSession,
   insertCachedSession,
   insertUpcomingSummary,
+  isLaterInSeries,
   updateCachedSessions,
 } from './sessionUpdates';
 
@@ -59,7 +62,26 @@ export const createSeriesWrite: WriteDefinition<{ series: Schemas['SeriesRequest
     getEditRoute: (_, refusedItemId) => ({ name: 'NewSession', params: { refusedItemId } }),
   };
 
-type SessionEdit = { session: Session; changes: Schemas['PatchedSessionEditRequest'] };
+type SessionChanges = Schemas['PatchedSessionEditRequest'];
+type SessionEdit = { session: Session; changes: SessionChanges };
+
+function applyChanges(session: Session, { start, ...terms }: SessionChanges): Session {
+  return { ...session, ...terms, ...(start && { start, status: 'scheduled', reminder_state: null }) };
+}
+
+/** Returns undefined unless the edit changes only the time of day: the server computes new dates by the rule. */
+function getFollowingStart(
+  followingSession: Session,
+  { session, changes }: SessionEdit,
+  timeZone: string,
+): string | undefined {
+  const newStart = changes.start && convertToLocal(changes.start, timeZone);
+  if (!newStart || newStart.date !== convertToLocal(session.start, timeZone).date) {
+    return undefined;
+  }
+  const { date } = convertToLocal(followingSession.start, timeZone);
+  return convertToInstant({ date, time: newStart.time }, timeZone);
+}
 
 export const editSessionWrite: WriteDefinition<SessionEdit> = {
   kind: 'session.edit',
@@ -67,15 +89,17 @@ export const editSessionWrite: WriteDefinition<SessionEdit> = {
   send: (api, { session, changes }) =>
     api.PATCH('/sessions/{id}', { params: { path: { id: session.id } }, body: changes }),
   getRowIds: ({ session }) => [session.id],
-  getOptimisticUpdates({ session, changes }, context) {
-    const newValues: Partial<Session> = changes.start
-      ? { ...changes, status: 'scheduled', reminder_state: null }
-      : changes;
+  getOptimisticUpdates(edit, context) {
+    const { session, changes } = edit;
     return [
-      ...insertCachedSession({ ...session, ...newValues }, context),
-      ...updateCachedSessions((cachedSession) =>
-        cachedSession.id === session.id ? { ...cachedSession, ...newValues } : cachedSession,
-      ),
+      ...insertCachedSession(applyChanges(session, changes), context),
+      ...updateCachedSessions((candidate) => {
+        if (changes.includes_following && isSessionOpen(candidate) && isLaterInSeries(candidate, session)) {
+          const start = getFollowingStart(candidate, edit, context.timeZone);
+          return applyChanges(candidate, { ...changes, start });
+        }
+        return candidate.id === session.id ? applyChanges(candidate, changes) : candidate;
+      }),
     ];
   },
   describeInput: ({ session, changes }, { getPatientName, timeZone }) => ({

@@ -14,11 +14,17 @@ export function describeSessionFields(
   return [
     { label: i18next.t('scheduling:fields.date'), value: start && formatDate(start.date, 'long') },
     { label: i18next.t('scheduling:fields.time'), value: start?.time },
-    { label: i18next.t('scheduling:fields.duration'), value: fields.duration_minutes?.toString() },
+    {
+      label: i18next.t('scheduling:fields.duration'),
+      value: fields.duration_minutes ? `${fields.duration_minutes} min` : undefined,
+    },
     {
       label: i18next.t('scheduling:fields.modality'),
       value: fields.modality && i18next.t(`scheduling:modalities.${fields.modality}`),
     },
-    { label: i18next.t('scheduling:fields.price'), value: convertDecimalToInput(fields.price) },
+    {
+      label: i18next.t('scheduling:fields.price'),
+      value: fields.price === null ? i18next.t('agenda:freeOfCharge') : convertDecimalToInput(fields.price),
+    },
   ];
 }

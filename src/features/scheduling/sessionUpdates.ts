@@ -14,6 +14,12 @@ import {
 } from './queries';
 import { isSessionOpen } from './sessionStatus';
 
+export function isLaterInSeries(candidate: Session, session: Session): boolean {
+  return (
+    candidate.series === session.series && Number(candidate.series_position) > Number(session.series_position)
+  );
+}
+
 /** Applies `updateSession` to each session of each query. */
 export function updateCachedSessions(updateSession: (session: Session) => Session): OptimisticUpdate[] {
   const updateList = (sessions: Session[]): Session[] => sessions.map(updateSession);
@@ -21,10 +27,7 @@ export function updateCachedSessions(updateSession: (session: Session) => Sessio
     updateQuery(sessionMonthQuery, updateList),
     updateQuery(sessionRangeQuery, updateList),
     updateQuery(sessionByIdQuery, updateList),
-    updateQuery(unresolvedSessionsQuery, ({ sessions, total_count }) => {
-      const openSessions = updateList(sessions).filter(isSessionOpen);
-      return { sessions: openSessions, total_count: total_count - (sessions.length - openSessions.length) };
-    }),
+    updateQuery(unresolvedSessionsQuery, (data) => ({ ...data, sessions: updateList(data.sessions) })),
   ];
 }
 
@@ -53,7 +56,7 @@ export function insertCachedSession(session: Session, { timeZone }: WriteContext
   ];
 }
 
-/** Gives a patient who had no future session her next one. */
+/** Makes `session` the next one of a patient who had no future session. */
 export function insertUpcomingSummary(session: Session): OptimisticUpdate {
   return updateQuery(upcomingSummariesQuery, (summaries) =>
     Date.parse(session.start) < Date.now() || summaries.some(({ patient }) => patient === session.patient)

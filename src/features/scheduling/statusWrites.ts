@@ -6,15 +6,9 @@ import type { Session } from './queries';
 import { SESSION_RESOURCES } from './resources';
 import { describeSessionFields } from './sessionDescriptions';
 import { isSessionOpen } from './sessionStatus';
-import { updateCachedSessions, updateCachedStatuses } from './sessionUpdates';
+import { isLaterInSeries, updateCachedSessions, updateCachedStatuses } from './sessionUpdates';
 
 export type ManualStatus = Schemas['StatusChangeRequest']['status'];
-
-function isLaterInSeries(candidate: Session, session: Session): boolean {
-  return (
-    candidate.series === session.series && Number(candidate.series_position) > Number(session.series_position)
-  );
-}
 
 export const changeStatusWrite: WriteDefinition<{
   session: Session;

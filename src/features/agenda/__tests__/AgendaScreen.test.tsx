@@ -14,6 +14,8 @@ const thursdaySession = buildSession({
   status: 'confirmed',
 });
 
+const mondaySession = { ...thursdaySession, start: '2027-04-19T17:00:00Z' };
+
 it('highlights the next session with the time until its start', async () => {
   await renderApp({ sessions: [buildSession()] });
 
@@ -34,6 +36,46 @@ it('lists the other days in the week view', async () => {
   await selectSegment('Week');
 
   expect(await screen.findByText('Rafael Nogueira')).toBeOnTheScreen();
+});
+
+it('starts the week view at today', async () => {
+  await renderApp({ patients, sessions: [mondaySession, buildSession()] });
+
+  await selectSegment('Week');
+
+  await screen.findByText('Marina Albuquerque');
+  expect(screen.queryByText('Rafael Nogueira')).toBeNull();
+});
+
+it('lists the earlier days of the week on request', async () => {
+  await renderApp({ patients, sessions: [mondaySession, buildSession()] });
+  await selectSegment('Week');
+
+  await pressButton('Show earlier days');
+
+  expect(await screen.findByText('Rafael Nogueira')).toBeOnTheScreen();
+});
+
+it('lists the next week from its first day', async () => {
+  const sessions = [
+    { ...mondaySession, start: '2027-04-26T17:00:00Z' },
+    buildSession({ start: '2027-04-27T13:00:00Z' }),
+  ];
+  await renderApp({ patients, sessions });
+  await selectSegment('Week');
+
+  await pressButton('Next week');
+
+  expect(await screen.findByText('Rafael Nogueira')).toBeOnTheScreen();
+});
+
+it('returns to today from another day', async () => {
+  await renderApp({ sessions: [buildSession()] });
+  await pressButton(/^Thursday, April 22/);
+
+  await pressButton('Today');
+
+  expect(await screen.findByText('Marina Albuquerque')).toBeOnTheScreen();
 });
 
 it('joins two months in a week that spans both', async () => {

@@ -51,6 +51,26 @@ it('books a free session without a price', async () => {
   await waitFor(() => expect(server.getBodies('POST /sessions')).toMatchObject([{ price: null }]));
 });
 
+it('keeps a price that was typed before choosing the patient', async () => {
+  await renderApp({ route: { name: 'NewSession', params: {} } });
+  await fillField('Price', '150');
+
+  await pressButton(/^Patient:/);
+  await pressButton(/Marina/);
+
+  expect(await screen.findByLabelText('Price')).toHaveDisplayValue(/150,00/);
+});
+
+it('names the holidays that a series skips', async () => {
+  const holidays = [{ date: '2027-04-21', name: 'Tiradentes', is_optional: false }];
+  await renderSessionForm({ ...PREVIEW, holidays });
+  await selectSegment('Weekly');
+
+  await setSwitch('Skip holidays', true);
+
+  expect(await screen.findByText('Skips April 21 (Tiradentes).')).toBeOnTheScreen();
+});
+
 it.each(['14', '241'])('refuses a duration of %s minutes', async (duration) => {
   await renderSessionForm();
 

@@ -28,6 +28,16 @@ it.each([
   await waitFor(() => expect(server.getBodies(STATUS_ROUTE)).toMatchObject([{ status: expectedStatus }]));
 });
 
+it('offers to undo a missed session after the question about its charge', async () => {
+  const { server } = await renderSessionDetail();
+  await pressButton('Missed');
+  await pressButton('Close');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(server.getBodies('POST /sessions/reopen')).toHaveLength(1));
+});
+
 it('reopens the session from the undo toast', async () => {
   const { server } = await renderSessionDetail();
   await pressButton('Done');

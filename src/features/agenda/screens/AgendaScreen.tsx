@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { QueryList } from '@/components/data/QueryList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import type { TitleText } from '@/components/ui/SplitTitle';
@@ -33,6 +34,7 @@ import { HolidayBanner } from '../components/list/HolidayBanner';
 import { MonthPickerButton } from '../components/list/MonthPickerButton';
 import { SessionCard } from '../components/list/SessionCard';
 import { UpcomingSessionCard } from '../components/list/UpcomingSessionCard';
+import { WeekStepper } from '../components/list/WeekStepper';
 import { WeekStrip } from '../components/list/WeekStrip';
 import { useWeekSessions } from '../useWeekSessions';
 
@@ -79,7 +81,25 @@ export function AgendaScreen({ navigation, route }: TabScreenProps<'Agenda'>): R
     navigation.setParams({ date: newDate === currentDate ? undefined : newDate });
   }
 
+  /** The week list starts at the selected date, so it enters another week on its first day. */
+  function moveByWeeks(weekCount: number): void {
+    const newDate = addDays(date, weekCount * 7);
+    const weekStart = getWeekStart(newDate);
+    const firstDate = weekStart === getWeekStart(currentDate) ? currentDate : weekStart;
+    selectDate(period === 'day' ? newDate : firstDate);
+  }
+
   function renderRow(row: AgendaRow): ReactElement {
+    if (row.kind === 'earlierDays') {
+      return (
+        <ActionButton
+          variant="link"
+          icon="chevron-up"
+          label={t('week.showEarlierDays')}
+          onPress={() => selectDate(getWeekStart(date))}
+        />
+      );
+    }
     if (row.kind === 'heading') {
       return (
         <Column gap="sm">
@@ -98,9 +118,15 @@ export function AgendaScreen({ navigation, route }: TabScreenProps<'Agenda'>): R
         <NotificationsButton />
         <MonthPickerButton selectedDate={date} onSelect={selectDate} />
       </ScreenHeader>
-      <WeekStrip selectedDate={date} days={query.data} holidays={holidays} onSelect={selectDate} />
+      <WeekStrip
+        selectedDate={date}
+        days={query.data}
+        holidays={holidays}
+        onSelect={selectDate}
+        onWeekStep={moveByWeeks}
+      />
       <QueryList
-        key={period === 'day' ? date : `week-${getWeekStart(date)}`}
+        key={`${period}-${date}`}
         query={{ ...query, data: rows }}
         layout="cards"
         header={
@@ -123,6 +149,9 @@ export function AgendaScreen({ navigation, route }: TabScreenProps<'Agenda'>): R
         renderRow={renderRow}
         emptyState={<AgendaEmptyState selection={selection} onClearFilter={() => setStatusFilter('all')} />}
       />
+      {(period === 'week' || date !== currentDate) && (
+        <WeekStepper onWeekStep={moveByWeeks} onTodayPress={() => selectDate(currentDate)} />
+      )}
       {patientsById.size > 0 && (
         <FloatingButton label={t('newSession')} onPress={() => navigation.navigate('NewSession', { date })} />
       )}

@@ -60,7 +60,12 @@ export function NewSessionScreen({ navigation, route: { params } }: ScreenProps<
     currentValues.end_date && preview.data ? preview.data.session_count : estimateSessionCount(currentValues);
 
   function applyDefaultPrice({ default_price }: Patient): void {
-    form.setValue('price', convertDecimalToInput(default_price), { shouldValidate: default_price !== null });
+    const hasTypedPrice = form.getFieldState('price').isTouched && form.getValues('price') !== '';
+    if (!hasTypedPrice) {
+      form.setValue('price', convertDecimalToInput(default_price), {
+        shouldValidate: default_price !== null,
+      });
+    }
   }
 
   function bookSessions(values: SessionFormValues): Promise<void> {
@@ -88,8 +93,8 @@ export function NewSessionScreen({ navigation, route: { params } }: ScreenProps<
     >
       <FormPatient control={form.control} name="patient" onSelect={applyDefaultPrice} />
       <SessionFields form={form} />
-      <ScheduleWarnings preview={preview} />
-      <RecurrenceFields form={form} sessionCount={sessionCount} lastStart={preview.data?.last_start} />
+      <RecurrenceFields form={form} sessionCount={sessionCount} preview={preview} />
+      {currentValues.rule === 'none' && <ScheduleWarnings preview={preview} />}
     </FormScreen>
   );
 }

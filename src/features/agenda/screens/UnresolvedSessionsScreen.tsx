@@ -13,10 +13,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { usePatientsById } from '@/features/patients/queries';
-import { unresolvedSessionsQuery } from '@/features/scheduling/queries';
+import { useUnresolvedSessions } from '@/features/scheduling/useUnresolvedSessions';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { useServerQuery } from '@/sync/useServerQuery';
 
 import { useSessionActions } from '../useSessionActions';
 
@@ -25,12 +24,12 @@ export function UnresolvedSessionsScreen({ navigation }: ScreenProps<'Unresolved
   const { formatInstant } = useAccountCalendar();
   const { changeStatus } = useSessionActions();
   const patientsById = usePatientsById();
-  const query = useServerQuery(unresolvedSessionsQuery);
+  const query = useUnresolvedSessions();
   return (
     <Screen>
       <ScreenHeader title={t('unresolved.title')} exit="back" />
       <QueryList
-        query={{ ...query, data: query.data?.sessions }}
+        query={query}
         layout="cards"
         header={<SyncBanner />}
         renderRow={(session) => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/components/data/QueryList';
@@ -28,11 +28,18 @@ export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): Reac
   const archivedPatients = query.data?.filter(({ archived }) => archived);
   const hasNoPatients = searchText === '' && query.data?.length === 0;
 
-  function renderEmptyState(): ReactNode {
+  function renderEmptyState(): ReactElement {
     if (searchText !== '') {
       return (
         <EmptyState icon="search" title={t('list.noResultsTitle')} message={t('list.noResultsMessage')}>
           <ActionButton variant="secondary" label={t('list.showAll')} onPress={() => setSearchText('')} />
+        </EmptyState>
+      );
+    }
+    if (hasNoPatients) {
+      return (
+        <EmptyState icon="person" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+          <FirstPatientActions />
         </EmptyState>
       );
     }
@@ -45,8 +52,12 @@ export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): Reac
         />
       </EmptyState>
     ) : (
-      <EmptyState icon="person" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
-        <FirstPatientActions />
+      <EmptyState icon="person" title={t('list.noActiveTitle')} message={t('list.noActiveMessage')}>
+        <ActionButton
+          variant="secondary"
+          label={t('list.showArchived')}
+          onPress={() => setShowsArchived(true)}
+        />
       </EmptyState>
     );
   }
@@ -100,7 +111,7 @@ export function PatientsScreen({ navigation }: TabScreenProps<'Patients'>): Reac
           </>
         }
         renderRow={(patient) => <PatientRow patient={patient} />}
-        emptyState={<>{renderEmptyState()}</>}
+        emptyState={renderEmptyState()}
       />
       {!hasNoPatients && (
         <FloatingButton

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +52,7 @@ function UnsentReminderLine({ session, patient }: ReminderLogCardProps): ReactNo
 
 export function ReminderLogCard({ session, patient }: ReminderLogCardProps): ReactNode {
   const { t } = useTranslation(['reminders', 'patients']);
+  const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const { data: reminders, error } = useServerQuery(sessionRemindersQuery, session.id);
   const resend = useServerAction(
@@ -58,6 +60,7 @@ export function ReminderLogCard({ session, patient }: ReminderLogCardProps): Rea
     ['sessions', 'reminders'],
   );
   const status = getDisplayStatus(session);
+  const isNumberUnreachable = reminders?.at(-1)?.message.failure_reason === 'recipient_unreachable';
   const hasTypedReply = reminders?.some(({ replies }) => replies.some(({ kind }) => kind === 'text'));
   const needsContact =
     ['reschedule_requested', 'no_answer', 'not_delivered'].includes(status) || hasTypedReply;
@@ -81,6 +84,14 @@ export function ReminderLogCard({ session, patient }: ReminderLogCardProps): Rea
         <UnsentReminderLine session={session} patient={patient} />
       ) : (
         !reminders && fallback
+      )}
+      {status === 'not_delivered' && isNumberUnreachable && (
+        <ActionButton
+          variant="link"
+          icon="create-outline"
+          label={t('log.correctPhone')}
+          onPress={() => navigation.navigate('EditPatient', { patientId: patient.id })}
+        />
       )}
       {status === 'not_delivered' && Date.parse(session.start) > currentTime && (
         <ActionButton

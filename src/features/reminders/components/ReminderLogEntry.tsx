@@ -54,7 +54,10 @@ export function ReminderLogEntry({ reminder, sessionStart, senderName }: Reminde
       {reminder.replies.map((reply) => (
         <LogLine
           key={reply.id}
-          text={t(`log.replies.${reply.kind}`, { name: senderName, text: reply.text })}
+          text={t(`log.replies.${reply.kind === 'text' && reply.text === '' ? 'media' : reply.kind}`, {
+            name: senderName,
+            text: reply.text,
+          })}
           detail={formatInstant(reply.sent_at)}
           {...REPLY_APPEARANCES[reply.kind]}
         />

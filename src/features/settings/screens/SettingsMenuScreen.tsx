@@ -14,7 +14,6 @@ import { Typography } from '@/components/ui/Typography';
 import { DeletionBanner } from '@/features/account-data/components/DeletionBanner';
 import type { TabScreenProps } from '@/routes';
 import { useAccount } from '@/sync/useAccount';
-import { joinDetails } from '@/utils/text';
 
 import { DeviceSettings } from '../components/DeviceSettings';
 import { SignOutButton } from '../components/SignOutButton';
@@ -47,9 +46,10 @@ export function SettingsMenuScreen({ navigation }: TabScreenProps<'Settings'>): 
             title={account.name}
             subtitle={
               <PendingSyncChip rowId={account.id}>
-                <Typography variant="secondary">
-                  {joinDetails(account.reg_number && `CRP ${account.reg_number}`, account.owner_email)}
-                </Typography>
+                {account.reg_number !== '' && (
+                  <Typography variant="secondary">{`CRP ${account.reg_number}`}</Typography>
+                )}
+                <Typography variant="secondary">{account.owner_email}</Typography>
               </PendingSyncChip>
             }
             leading={<Avatar name={account.name} size={50} />}

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
 import { CircleButton } from '@/components/ui/CircleButton';
 import { Row } from '@/components/ui/Stack';
 import type { Session } from '@/features/scheduling/queries';
 import { isSessionOpen } from '@/features/scheduling/sessionStatus';
+import { SPACING } from '@/theme';
 
 import { useSessionActions } from '../../useSessionActions';
 
@@ -27,7 +29,7 @@ export function SessionStatusActions({ session }: { session: Session }): ReactNo
     );
   }
   return (
-    <Row wraps align="flex-start">
+    <Row wraps align="flex-start" style={styles.actions}>
       {session.status !== 'confirmed' && (
         <CircleButton
           showsLabel
@@ -63,3 +65,6 @@ export function SessionStatusActions({ session }: { session: Session }): ReactNo
     </Row>
   );
 }
+
+// Five labels need part of the gutters on a 320 pt screen.
+const styles = StyleSheet.create({ actions: { marginHorizontal: -SPACING.md } });

@@ -12,31 +12,34 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { useAccountCalendar } from '@/sync/useAccount';
+import type { QueryResult } from '@/sync/useServerQuery';
 import { formatDate } from '@/utils/dateFormatting';
 
+import { ScheduleWarnings } from './ScheduleWarnings';
 import { MAX_OCCURRENCE_COUNT, MIN_OCCURRENCE_COUNT, type SessionFormValues } from '../../sessionFormValues';
+import type { SchedulePreview } from '../../useSchedulePreview';
 
 const RULES = ['none', 'weekly', 'biweekly', 'monthly'] as const;
 
 type RecurrenceFieldsProps = {
   form: UseFormReturn<SessionFormValues>;
   sessionCount: number;
-  lastStart: string | undefined;
+  preview: QueryResult<SchedulePreview>;
 };
 
 export function RecurrenceFields({
   form: { control, setValue },
   sessionCount,
-  lastStart,
+  preview,
 }: RecurrenceFieldsProps): ReactNode {
   const { t } = useTranslation(['agenda', 'scheduling']);
   const { toLocal } = useAccountCalendar();
   const pickDate = useDateTimePicker();
-  const [rule, date, endDate, occurrenceCount] = useWatch({
+  const [rule, date, endDate, occurrenceCount, skipsHolidays] = useWatch({
     control,
-    name: ['rule', 'date', 'end_date', 'occurrence_count'],
+    name: ['rule', 'date', 'end_date', 'occurrence_count', 'skips_holidays'],
   });
-  const lastDate = lastStart && toLocal(lastStart).date;
+  const lastDate = preview.data && toLocal(preview.data.last_start).date;
 
   async function pickEndDate(): Promise<void> {
     setValue(
@@ -90,7 +93,11 @@ export function RecurrenceFields({
           ) : (
             <ActionButton variant="link" label={t('form.chooseEndDate')} onPress={pickEndDate} />
           )}
-          <DottedSeparator />
+          {/* Below the stepper, a warning that appears does not move the button that is being pressed. */}
+          <Column gap="sm">
+            <ScheduleWarnings preview={preview} skipsHolidays={skipsHolidays} />
+            <DottedSeparator />
+          </Column>
           <FormSwitch control={control} name="skips_holidays" label={t('form.skipHolidays')} />
           <DottedSeparator />
           <FormSwitch

@@ -11,8 +11,10 @@ import { formatDate } from '@/utils/dateFormatting';
 
 import type { SchedulePreview } from '../../useSchedulePreview';
 
+type ScheduleWarningsProps = { preview: QueryResult<SchedulePreview>; skipsHolidays?: boolean };
+
 /** Overlaps and holidays are warnings: they never block saving. */
-export function ScheduleWarnings({ preview }: { preview: QueryResult<SchedulePreview> }): ReactNode {
+export function ScheduleWarnings({ preview, skipsHolidays }: ScheduleWarningsProps): ReactNode {
   const { t } = useTranslation('agenda');
   const { toLocal } = useAccountCalendar();
   const patientsById = usePatientsById();
@@ -45,7 +47,10 @@ export function ScheduleWarnings({ preview }: { preview: QueryResult<SchedulePre
         <Banner
           tone="info"
           icon="flag-outline"
-          message={t('form.holidays', { count: holidays.length, holidays: holidayNames })}
+          message={t(skipsHolidays ? 'form.skippedHolidays' : 'form.holidays', {
+            count: holidays.length,
+            holidays: holidayNames,
+          })}
         />
       )}
     </>

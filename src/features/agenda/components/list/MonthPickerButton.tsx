@@ -16,6 +16,8 @@ import { formatDate } from '@/utils/dateFormatting';
 import { addMonths, getMonth, getWeekDates, type PlainDate } from '@/utils/plainDates';
 import { capitalizeText } from '@/utils/text';
 
+type MonthPickerProps = { selectedDate: PlainDate; onSelect: (date: PlainDate) => void };
+
 /** The calendar reads its names from a global, which must follow the current language. */
 function configureCalendarLocale(): void {
   const weekDates = getWeekDates('2000-01-01');
@@ -42,7 +44,6 @@ function buildCalendarTheme(palette: Palette): CalendarProps['theme'] {
     selectedDayTextColor: palette.onPrimary,
     dotColor: palette.accentMark,
     todayDotColor: palette.accentMark,
-    selectedDotColor: palette.onPrimary,
     textMonthFontFamily: FONT_FAMILY.semibold,
     textMonthFontWeight: 'normal',
     textDayFontFamily: FONT_FAMILY.medium,
@@ -65,7 +66,7 @@ function MonthCalendar({ selectedDate, onSelect }: MonthPickerProps): ReactNode 
       current={selectedDate}
       markedDates={{
         ...Object.fromEntries(bookedDates.map((date) => [date, { marked: true }])),
-        [selectedDate]: { selected: true, marked: bookedDates.includes(selectedDate) },
+        [selectedDate]: { selected: true },
       }}
       theme={buildCalendarTheme(usePalette())}
       renderArrow={(direction) => (
@@ -79,10 +80,8 @@ function MonthCalendar({ selectedDate, onSelect }: MonthPickerProps): ReactNode 
   );
 }
 
-type MonthPickerProps = { selectedDate: PlainDate; onSelect: (date: PlainDate) => void };
-
 export function MonthPickerButton({ selectedDate, onSelect }: MonthPickerProps): ReactNode {
-  const { t } = useTranslation('agenda');
+  const { t } = useTranslation(['agenda', 'common']);
   const navigation = useNavigation();
   const openOverlay = useOverlay();
   const { currentDate } = useAccountCalendar();
@@ -92,7 +91,7 @@ export function MonthPickerButton({ selectedDate, onSelect }: MonthPickerProps):
     const date = await openOverlay<PlainDate>((close) => (
       <BottomSheet title={t('monthPicker.title')} onDismiss={close}>
         <MonthCalendar selectedDate={selectedDate} onSelect={close} />
-        <ActionButton label={t('monthPicker.today')} onPress={() => close(currentDate)} />
+        <ActionButton label={t('common:relativeDays.today')} onPress={() => close(currentDate)} />
         <ActionButton
           variant="plain"
           icon="airplane-outline"

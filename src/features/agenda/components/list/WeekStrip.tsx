@@ -10,7 +10,7 @@ import type { Holiday } from '@/features/scheduling/queries';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { createStyleHook, FONT_FAMILY, RADIUS, SPACING } from '@/theme';
 import { formatDate } from '@/utils/dateFormatting';
-import { addDays, getWeekDates, type PlainDate } from '@/utils/plainDates';
+import { getWeekDates, type PlainDate } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
 import type { AgendaDay } from '../../useWeekSessions';
@@ -75,15 +75,16 @@ type WeekStripProps = {
   days: AgendaDay[] | undefined;
   holidays: ReadonlyMap<PlainDate, Holiday>;
   onSelect: (date: PlainDate) => void;
+  onWeekStep: (weekCount: number) => void;
 };
 
 /** A swipe moves to the adjacent week. */
-export function WeekStrip({ selectedDate, days, holidays, onSelect }: WeekStripProps): ReactNode {
+export function WeekStrip({ selectedDate, days, holidays, onSelect, onWeekStep }: WeekStripProps): ReactNode {
   const styles = useStyles();
   const swipe = usePanGesture({
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     disableReanimated: true,
-    onDeactivate: ({ translationX }) => onSelect(addDays(selectedDate, translationX < 0 ? 7 : -7)),
+    onDeactivate: ({ translationX }) => onWeekStep(translationX < 0 ? 1 : -1),
   });
   return (
     <GestureDetector gesture={swipe}>
