@@ -50,10 +50,7 @@ async function openSession(
   return { patient, session };
 }
 
-test('a new user books a series, and sees the patient confirm without a refresh', async ({
-  page,
-  account,
-}) => {
+test("a new user sees the first patient's confirmation without a refresh", async ({ page, account }) => {
   const phone = createPhoneNumber();
   await page.goto('/');
   await submitSignIn(page, account);
@@ -120,7 +117,10 @@ test('a failed reminder shows as not delivered', async ({ page, account }) => {
   await expect(getButton(page, 'Resend reminder')).toBeVisible();
 });
 
-test('a patient created from the session form is selected with her price', async ({ page, account }) => {
+test('a patient created from the session form is selected with the default price', async ({
+  page,
+  account,
+}) => {
   await account.createPatient();
   await openApp(page, account);
   await getButton(page, 'New session').click();
@@ -133,7 +133,7 @@ test('a patient created from the session form is selected with her price', async
   await expect(getField(page, 'Price')).toHaveValue(/220,00/);
 });
 
-test('editing this and following changes the rest of the series', async ({ page, account }) => {
+test('an edit of the following sessions changes the rest of the series', async ({ page, account }) => {
   await bookWeeklySeries(page, account);
   await getButton(page, /Marina/).click();
   await getButton(page, 'Edit session').click();

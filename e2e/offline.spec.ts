@@ -80,7 +80,7 @@ test('a queued write survives a restart', async ({ page, account }) => {
   await expect.poll(() => listPatientNames(account)).toContain('Ana Lopes');
 });
 
-test('a patient and her series are created in one offline stretch', async ({ page, context, account }) => {
+test('a series is booked offline for a patient who is still pending', async ({ page, context, account }) => {
   await openAppAndDisconnect(page, account);
   await getButton(page, 'New session').click();
   await getButton(page, /^Patient:/).click();
@@ -113,6 +113,7 @@ test('a refused write is corrected from the review screen', async ({ page, conte
   await getButton(page, 'Edit').click();
   await getButton(page, /^Patient:/).click();
   await getButton(page, /Rafael/).click();
+  await pickDateTime(page, 'Date', getLocalDate(getInstantInHours(72)));
   await getButton(page, 'Book session').click();
 
   await expect(getText(page, 'Nothing to review')).toBeVisible();

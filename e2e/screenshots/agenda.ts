@@ -1,4 +1,5 @@
-import { getButton } from '../support/actions';
+import { getButton, getField, getText, pickDateTime } from '../support/actions';
+import { getLocalDate } from '../support/dates';
 import { test } from '../support/screenshotFixtures';
 
 test('agenda', async ({ page, t, captureScreen, openSeededApp }) => {
@@ -14,6 +15,24 @@ test('agenda', async ({ page, t, captureScreen, openSeededApp }) => {
   await captureScreen('agenda-month-picker');
   await getButton(page, t('agenda:monthPicker.timeOff')).click();
   await captureScreen('agenda-time-off');
+});
+
+test('agenda on a holiday', async ({ page, t, captureScreen, openSeededApp }) => {
+  const holiday = { date: getLocalDate(Date.now()), name: 'Tiradentes', is_optional: false };
+  await page.route('**/holidays?*', (route) => route.fulfill({ json: [holiday] }));
+  await openSeededApp();
+  await getText(page, holiday.name).waitFor();
+  await captureScreen('agenda-holiday');
+});
+
+test('agenda that does not load', async ({ page, t, captureScreen, openSeededApp }) => {
+  const { promise: responseGate, resolve: sendResponses } = Promise.withResolvers<void>();
+  await page.route('**/sessions?*', (route) => responseGate.then(() => route.fulfill({ status: 500 })));
+  await openSeededApp();
+  await getButton(page, t('agenda:filters.all')).waitFor();
+  await captureScreen('agenda-loading', { isLoading: true });
+  sendResponses();
+  await captureScreen('agenda-load-error');
 });
 
 test('agenda of a new account', async ({ page, t, captureScreen, openSeededApp }) => {
@@ -55,8 +74,34 @@ test('session form', async ({ page, t, captureScreen, openSeededApp }) => {
   await getButton(page, /Bento Figueiredo/).click();
   await page.getByRole('radio', { name: t('scheduling:rules.weekly'), exact: true }).click();
   await captureScreen('session-form');
-  await page.getByRole('switch', { name: t('agenda:renewal.label') }).click();
+  await pickDateTime(page, t('scheduling:fields.time'), '10:30');
+  await page.getByRole('switch', { name: t('agenda:form.skipHolidays') }).click();
+  await getText(page, t('agenda:renewal.description')).evaluate((text) => text.scrollIntoView());
   await captureScreen('session-form-series');
+});
+
+test('session edit', async ({ page, t, captureScreen, openSeededApp }) => {
+  await openSeededApp();
+  await getButton(page, /Marina Albuquerque/)
+    .first()
+    .click();
+  await getText(page, t('agenda:renewal.description')).scrollIntoViewIfNeeded();
+  await captureScreen('session-reminder-log');
+  await getButton(page, t('agenda:detail.edit')).click();
+  await getField(page, t('scheduling:fields.duration')).fill('80');
+  await getText(page, /Thiago Sampaio/)
+    .last()
+    .waitFor();
+  await captureScreen('session-edit');
+  await getButton(page, t('actions.save')).click();
+  await captureScreen('session-edit-following');
+});
+
+test('development pages', async ({ page, captureScreen }) => {
+  await page.goto('/dev');
+  await captureScreen('dev-index');
+  await page.goto('/dev/whatsapp');
+  await captureScreen('dev-whatsapp');
 });
 
 test('notifications', async ({ page, t, captureScreen, openSeededApp }) => {

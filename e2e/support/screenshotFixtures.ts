@@ -12,8 +12,8 @@ type ScreenshotFixtures = {
   language: 'pt-BR' | 'en';
   /** Translates `namespace:key` into the variant's language. */
   t: (key: string, values?: Record<string, unknown>) => string;
-  /** Writes screenshots/<variant>/<name>.png once no skeleton is in view. */
-  captureScreen: (name: string) => Promise<void>;
+  /** Writes screenshots/<variant>/<name>.png once a skeleton is in view or, by default, none is. */
+  captureScreen: (name: string, options?: { isLoading?: boolean }) => Promise<void>;
   /** Opens the app as a seeded account, which all variants share: leave its data as it is. */
   openSeededApp: (email?: string) => Promise<ReturnType<typeof createApiCaller>>;
 };
@@ -35,10 +35,9 @@ export const test = e2eTest.extend<ScreenshotFixtures>({
     );
   },
   captureScreen: async ({ page }, provide, { project }) => {
-    await provide(async (name) => {
-      await expect(
-        page.getByRole('progressbar', { name: /^(Loading|Carregando)$/ }).first(),
-      ).not.toBeInViewport();
+    await provide(async (name, { isLoading } = {}) => {
+      const skeleton = page.getByRole('progressbar', { name: /^(Loading|Carregando)$/ }).first();
+      await (isLoading ? expect(skeleton) : expect(skeleton).not).toBeInViewport();
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
         path: `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`,

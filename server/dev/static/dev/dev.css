@@ -39,6 +39,10 @@ main {
   font-size: 18px;
 }
 
+.card a {
+  color: #a63a00;
+}
+
 .secondary {
   color: #4f565e;
   font-size: 14px;

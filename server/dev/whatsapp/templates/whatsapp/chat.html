@@ -42,7 +42,8 @@
       {% for chat in chats %}
         <li>
           <a href="{% url 'dev-chat' chat.phone %}"{% if chat.phone == phone %} aria-current="page"{% endif %}>
-            {{ chat.name }} <time>{{ chat.last_message_at|date:"j M, H:i" }}</time>
+            {{ chat.name }} <span class="secondary">{{ chat.phone }}</span>
+            <time>{{ chat.last_message_at|date:"j M, H:i" }}</time>
           </a>
         </li>
       {% endfor %}
