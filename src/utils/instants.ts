@@ -29,7 +29,8 @@ export function convertToLocal(instant: string | number, timeZone: string): Loca
   const getPart = (type: string): string => parts.find((part) => part.type === type)?.value ?? '';
   return {
     date: `${getPart('year')}-${getPart('month')}-${getPart('day')}`,
-    time: `${getPart('hour')}:${getPart('minute')}`,
+    // For h23, Hermes on Android asks ICU for hours 1 to 24.
+    time: `${getPart('hour').replace('24', '00')}:${getPart('minute')}`,
   };
 }
 

@@ -13,3 +13,12 @@ describe.each([
     expect(convertToInstant(local, timeZone)).toBe(instant);
   });
 });
+
+it('reads an hour of 24 from Intl as midnight', () => {
+  const parts = { year: '2027', month: '04', day: '20', hour: '24', minute: '30' };
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+    .mockReturnValueOnce(Object.entries(parts).map(([type, value]) => ({ type, value })));
+
+  expect(convertToLocal('2027-04-20T03:30:00Z', 'America/Sao_Paulo').time).toBe('00:30');
+});
