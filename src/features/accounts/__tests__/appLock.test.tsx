@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { pressButton, setSwitch } from '@test/actions';
 import { createMemoryStorage } from '@test/fakeServices';
@@ -54,6 +54,19 @@ it('locks when the app goes to the background', async () => {
   );
 
   expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+});
+
+it("leaves the app on Android's back button while locked", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  await renderWithLock('on', { isOwner: false });
+  await screen.findByRole('button', { name: 'Unlock' });
+
+  // Android calls the newest listener first.
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  handleBackPress();
+
+  expect(exitApp).toHaveBeenCalled();
 });
 
 it('turns the lock on from Settings', async () => {

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenFooter } from '@/components/layout/ScreenFooter';
@@ -16,6 +16,16 @@ import { useAuthenticator } from '../AuthenticatorProvider';
 export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { t } = useTranslation('accounts');
   const authenticator = useAuthenticator();
+
+  // Otherwise Android's back button would close the screens under the lock.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <View aria-modal style={StyleSheet.absoluteFill}>
       <Screen glow="warm">
