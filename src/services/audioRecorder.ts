@@ -1,6 +1,7 @@
 import {
   AudioModule,
   AudioQuality,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
   type RecordingOptions,
   requestNotificationPermissionsAsync,
@@ -85,8 +86,13 @@ async function prepareCapture({ maxDurationMs, onFinish }: AudioCaptureOptions):
     file: { directory: CAPTURE_DIRECTORY, path },
     record() {
       // A second start would reset the duration on iOS and throw on Android.
-      if (!recorder.getStatus().isRecording) {
-        recorder.record({ forDuration: maxDurationMs / 1000 });
+      if (recorder.getStatus().isRecording) {
+        return;
+      }
+      recorder.record({ forDuration: maxDurationMs / 1000 });
+      // During a call, iOS refuses to start while `getStatus` reports a recording. `isRecording` is correct.
+      if (!recorder.isRecording) {
+        recorder.pause();
       }
     },
     pause: () => recorder.pause(),
@@ -108,6 +114,10 @@ async function prepareCapture({ maxDurationMs, onFinish }: AudioCaptureOptions):
 
 export const deviceAudioRecorder: AudioRecorder = {
   async requestPermission() {
+    // On Android, even a request that shows no prompt pauses the activity, which engages the app lock.
+    if ((await getRecordingPermissionsAsync()).granted) {
+      return true;
+    }
     const { granted } = await requestRecordingPermissionsAsync();
     if (granted && Platform.OS === 'android') {
       // Shows the foreground service's notification. Recording works without it.

@@ -17,6 +17,9 @@ export type Sharing = {
 // Android resolves before the receiving app has read the file.
 const DELETION_DELAY_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
 
+// File systems reserve most of these. On Android, expo-file-system cannot parse a URI with [, ] or ^.
+const RESERVED_CHARACTERS = /[/\\:*?"<>|%#[\]^]/g;
+
 function getSharingDirectory(): Directory {
   return new Directory(Paths.cache, 'sharing');
 }
@@ -34,7 +37,7 @@ async function runWithTemporaryFile(
   const directory = new Directory(getSharingDirectory(), randomUUID());
   directory.create({ intermediates: true });
   try {
-    const temporaryFile = new File(directory, file.name.replace(/[/\\:*?"<>|%#]/g, '-'));
+    const temporaryFile = new File(directory, file.name.replace(RESERVED_CHARACTERS, '-'));
     await temporaryFile.write(file.content);
     await consumeFile(temporaryFile.uri);
   } finally {
@@ -42,9 +45,20 @@ async function runWithTemporaryFile(
   }
 }
 
+async function printFile(uri: string): Promise<void> {
+  try {
+    await printAsync({ uri });
+  } catch (error) {
+    // iOS rejects with this code when the user closes the print dialog.
+    if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') {
+      throw error;
+    }
+  }
+}
+
 export const deviceSharing: Sharing = {
   shareFile: (file) => runWithTemporaryFile(file, (uri) => shareAsync(uri, { mimeType: file.mimeType })),
-  printPdf: (file) => runWithTemporaryFile(file, (uri) => printAsync({ uri })),
+  printPdf: (file) => runWithTemporaryFile(file, printFile),
   async shareText(text) {
     await Share.share({ message: text });
   },

@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -11,6 +12,7 @@ import { deviceAudioRecorder } from '../audioRecorder';
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   AudioQuality: { HIGH: 0x60 },
+  getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false })),
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
   requestNotificationPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
@@ -23,7 +25,9 @@ const onFinish = jest.fn();
 const nativeRecorder = {
   uri: 'file:///containers/1234/ExpoAudio/recording-1.aac',
   prepareToRecordAsync: jest.fn(),
+  isRecording: false,
   record: jest.fn(),
+  pause: jest.fn(),
   release: jest.fn(),
   stop: jest.fn(async () => emitFinish()),
   getStatus: jest.fn(),
@@ -56,6 +60,14 @@ it('requests the notification permission only on Android', async () => {
   await deviceAudioRecorder.requestPermission();
 
   expect(requestNotificationPermissionsAsync).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+});
+
+it('does not request a permission that is already granted', async () => {
+  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+  await deviceAudioRecorder.requestPermission();
+
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('allows background recording before it constructs the recorder', async () => {
@@ -112,6 +124,17 @@ it('does not start a recorder that is already recording', async () => {
   (await prepareCapture()).record();
 
   expect(nativeRecorder.record).not.toHaveBeenCalled();
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('after a start that leaves isRecording=%s, pauses %i times', async (isRecording, expectedCount) => {
+  nativeRecorder.isRecording = isRecording;
+
+  (await prepareCapture()).record();
+
+  expect(nativeRecorder.pause).toHaveBeenCalledTimes(expectedCount);
 });
 
 it.each([

@@ -45,6 +45,24 @@ it('keeps a name with path separators inside its directory', async () => {
   expect(printAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\/\.\.-Ana-Lopes\.pdf$/) });
 });
 
+it('replaces the characters that Android refuses in a file URI', async () => {
+  await deviceSharing.printPdf({ ...file, name: 'Ana[2]^.pdf' });
+
+  expect(printAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\/Ana-2--\.pdf$/) });
+});
+
+it('resolves when the user closes the print dialog', async () => {
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+
+  await expect(deviceSharing.printPdf(file)).resolves.toBeUndefined();
+});
+
+it('rejects when the print job fails', async () => {
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
+
+  await expect(deviceSharing.printPdf(file)).rejects.toEqual({ code: 'ERR_PRINTING_JOB_FAILED' });
+});
+
 it('deletes the temporary file when the share sheet fails', async () => {
   jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Share failed'));
 
