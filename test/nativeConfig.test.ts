@@ -3,6 +3,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/theme';
+
 const ROOT_DIRECTORY = join(__dirname, '..');
 const INFO_PLIST_PATH = 'ios/Enquadre/Info.plist';
 const PORTUGUESE_STRINGS_PATH = 'ios/Enquadre/Supporting/pt-BR.lproj/InfoPlist.strings';
@@ -16,7 +18,7 @@ function readGeneratedFile(path: string) {
 }
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'assets']) {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     cpSync(join(ROOT_DIRECTORY, name), join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(join(ROOT_DIRECTORY, 'node_modules'), join(projectDirectory, 'node_modules'));
@@ -59,6 +61,18 @@ it('the Android project declares the microphone foreground service', () => {
   expect(readGeneratedFile(MANIFEST_PATH)).toMatch(
     /<service [^>]*AudioRecordingService"[^>]*android:foregroundServiceType="microphone"/,
   );
+});
+
+it('the Android project raises the size limit of AsyncStorage', () => {
+  expect(readGeneratedFile('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=100');
+});
+
+it.each([
+  ['values/styles.xml', '<item name="colorAccent">@color/colorAccent</item>'],
+  ['values/colors.xml', `<color name="colorAccent">${LIGHT_PALETTE.accentText}</color>`],
+  ['values-night/colors.xml', `<color name="colorAccent">${DARK_PALETTE.accentText}</color>`],
+])("the Android project has the palette's accent color in %s", (path, expectedEntry) => {
+  expect(readGeneratedFile(`android/app/src/main/res/${path}`)).toContain(expectedEntry);
 });
 
 it('the Android project allows no backup', () => {
