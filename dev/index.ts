@@ -12,8 +12,9 @@ const API_PORT = 8000;
 
 function createDevServices(): Services {
   if (Platform.OS !== 'web') {
-    const metroHost = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
-    return createDeviceServices(`http://${metroHost}:${API_PORT}`);
+    // Expo Go knows Metro's address. A debug build does not, and uses the one that start.mts found.
+    const hostUri = Constants.expoConfig?.hostUri ?? String(process.env.EXPO_PUBLIC_DEV_HOST);
+    return createDeviceServices(`http://${new URL(`http://${hostUri}`).hostname}:${API_PORT}`);
   }
   // The exported preview is served by the API itself.
   const apiUrl = __DEV__ ? `http://${location.hostname}:${API_PORT}` : location.origin;

@@ -18,6 +18,7 @@ function findLanAddress(): string | undefined {
 const host = (isLoopbackOnly ? undefined : findLanAddress()) ?? 'localhost';
 process.env.DJANGO_SETTINGS_MODULE = 'dev.settings';
 process.env.PUBLIC_URL ??= `http://${host}:${API_PORT}`;
+process.env.EXPO_PUBLIC_DEV_HOST = host;
 
 const preparation = spawnSync(`${POETRY} python manage.py prepare_database`, {
   shell: true,
