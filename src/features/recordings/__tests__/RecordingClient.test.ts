@@ -120,6 +120,21 @@ it('resumes after a failed part', async () => {
   expect(isUploadComplete()).toBe(true);
 });
 
+it('resumes after a truncated response', async () => {
+  upload.beforePart.mockReturnValueOnce(new Response('{"id":'));
+  await recordSession();
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(isUploadComplete()).toBe(true);
+});
+
+it('flags a recording that cannot be decrypted', async () => {
+  jest.spyOn(services.cipher, 'decryptBytes').mockRejectedValueOnce(new Error('Tag mismatch'));
+
+  expect(getRecordings(await recordSession())).toMatchObject([{ errorCode: 'audio_storage_failed' }]);
+});
+
 it('resumes after a restart', async () => {
   upload.beforePart.mockReturnValueOnce(undefined).mockImplementationOnce(failRequest);
   await (await recordSession()).stopClient();
@@ -162,7 +177,7 @@ it('starts one recording for two taps', async () => {
   expect(getRecordings(client)).toHaveLength(1);
 });
 
-it('encrypts and offers the recording that a crash left', async () => {
+it('restores the recording that a crash left as unconfirmed', async () => {
   await startRecording();
   jest.clearAllTimers();
 

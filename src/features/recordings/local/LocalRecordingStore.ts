@@ -29,6 +29,8 @@ export type LocalRecording = {
   errorCode?: string;
 };
 
+export class AudioReadError extends Error {}
+
 function getEncryptedFile(recordingId: string): FileLocation {
   return { directory: 'document', path: `recording-${recordingId}.encrypted` };
 }
@@ -100,8 +102,12 @@ export class LocalRecordingStore {
     const { audioFiles, cipher } = this.services;
     const byteCount = CHUNK_BYTE_COUNT + CIPHER_OVERHEAD_BYTE_COUNT;
     const chunkIndex = offset / CHUNK_BYTE_COUNT;
-    const ciphertext = await audioFiles.readBytes(getEncryptedFile(id), chunkIndex * byteCount, byteCount);
-    return cipher.decryptBytes(this.entries.encryptionKey, ciphertext);
+    try {
+      const ciphertext = await audioFiles.readBytes(getEncryptedFile(id), chunkIndex * byteCount, byteCount);
+      return await cipher.decryptBytes(this.entries.encryptionKey, ciphertext);
+    } catch (cause) {
+      throw new AudioReadError(`Recording id=${id} is unreadable at offset=${offset}`, { cause });
+    }
   }
 
   private async closeInterruptedRecording(recording: LocalRecording): Promise<LocalRecording> {

@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 
 import { computeBackoffDelay } from '@/api/backoff';
 import { readBody } from '@/api/client';
-import { HttpError, NetworkError } from '@/api/errors';
 import { buildQueryKey, updateQuery } from '@/sync/definitions';
 import { commitOptimisticUpdate } from '@/sync/optimisticUpdates';
 import type { OutboxState } from '@/sync/Outbox';
@@ -10,7 +9,7 @@ import { isRefusal } from '@/sync/outboxItems';
 import type { SyncClient } from '@/sync/SyncClient';
 import { removeRow } from '@/utils/rows';
 
-import type { LocalRecording, LocalRecordingStore } from './LocalRecordingStore';
+import { AudioReadError, type LocalRecording, type LocalRecordingStore } from './LocalRecordingStore';
 import { type Recording, recordingOverviewQuery, recordingQuery } from '../queries';
 
 export type UploaderState = {
@@ -19,7 +18,7 @@ export type UploaderState = {
   failureCount: number;
 };
 
-/** The outbox goes first: it can hold the session, the patient and her consent. */
+/** The outbox goes first: it can hold the session, the patient and the consent date. */
 function isOutboxDrained({ isConnected, pendingItems }: OutboxState): boolean {
   return isConnected && pendingItems.length === 0;
 }
@@ -30,7 +29,7 @@ function getPermanentErrorCode(error: unknown): string | undefined {
     const code = error.body.field_errors[0]?.code ?? error.body.code;
     return code === 'does_not_exist' ? 'recorded_session_missing' : code;
   }
-  return error instanceof HttpError || error instanceof NetworkError ? undefined : 'audio_storage_failed';
+  return error instanceof AudioReadError ? 'audio_storage_failed' : undefined;
 }
 
 /** Sends the queued recordings, one chunk in memory at a time. The server's answer says where to resume. */
