@@ -65,6 +65,14 @@ it.each([
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 
+it.each(['approved', 'discarded'])('has no discard button for state=%s', async (state) => {
+  await renderReview({ state, transcript: '', summary: null });
+
+  await screen.findByRole('heading', { name: 'Session recording' });
+
+  expect(screen.queryByRole('button', { name: 'Discard recording' })).not.toBeOnTheScreen();
+});
+
 it('lists the summaries to review from the Agenda', async () => {
   await renderWithRecordings([buildRecording(), buildRecording({ id: 'recording-2' })]);
 

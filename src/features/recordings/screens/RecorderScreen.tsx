@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import type { ScreenProps } from '@/routes';
 import { DARK_PALETTE, PaletteContext, SPACING } from '@/theme';
 
 import { DiscardButton } from '../components/DiscardButton';
+import { LightStatusBar } from '../components/recorder/LightStatusBar';
 import { RecorderControls } from '../components/recorder/RecorderControls';
 import { LevelMeter, RecorderTimer } from '../components/recorder/RecorderMeters';
 import { RecorderSubject } from '../components/recorder/RecorderSubject';
@@ -44,7 +44,7 @@ export function RecorderScreen({ navigation, route: { params } }: ScreenProps<'R
   return (
     <PaletteContext value={DARK_PALETTE}>
       <Screen>
-        {isFocused && <StatusBar style="light" />}
+        {isFocused && <LightStatusBar />}
         {recording && (
           <>
             <Row gap="sm" justify="space-between" style={styles.header}>

@@ -37,7 +37,7 @@ export function LevelMeter(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timer: { fontFamily: FONT_FAMILY.medium, fontSize: 68, lineHeight: 84 },
+  timer: { fontFamily: FONT_FAMILY.medium, fontSize: 72, lineHeight: 88, letterSpacing: -2 },
   seconds: { minWidth: 96 },
   meter: { paddingHorizontal: SPACING.sm },
   pausedMeter: { opacity: 0.35 },

@@ -19,7 +19,7 @@ import { useRecordingClient } from '../../local/useRecordingClient';
 // A longer name would push the timer off a small screen.
 const MAX_TITLE_NAME_LENGTH = 24;
 
-/** Who is being recorded, her consent, and the language that the transcription expects. */
+/** The patient's name and consent date, and the language that the transcription expects. */
 export function RecorderSubject({ recording }: { recording: LocalRecording }): ReactNode {
   const { t } = useTranslation('recordings');
   const { store } = useRecordingClient();

@@ -16,7 +16,7 @@ import { useNeighboringSessions } from '../../useNeighboringSessions';
 // The native timer and the timeline measure the limit separately.
 const LIMIT_TOLERANCE_MS = 5000;
 
-/** A recording that the user did not stop herself, or that ran into the next session. */
+/** A recording that the user did not stop, or that ran into the next session. */
 export function UploadConfirmation({ recording }: { recording: LocalRecording }): ReactNode {
   const { t } = useTranslation('recordings');
   const { store } = useRecordingClient();
