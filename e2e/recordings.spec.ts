@@ -31,7 +31,7 @@ function listDeviceFiles(page: Page) {
 test.describe('with the microphone allowed', () => {
   test.use({ permissions: ['microphone'] });
 
-  test('an approved summary becomes a note, and no audio remains', async ({ page, account }) => {
+  test('an approved summary leaves only a note', async ({ page, account }) => {
     await openAgendaWithSession(page, account);
     await recordFourSeconds(page);
 
@@ -79,7 +79,7 @@ test.describe('with the microphone allowed', () => {
   });
 });
 
-test('a denied microphone shows the settings link, and creates no recording', async ({
+test('a denied microphone gives the settings link instead of a recording', async ({
   page,
   context,
   account,

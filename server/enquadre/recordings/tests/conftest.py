@@ -1,7 +1,6 @@
 import io
 import uuid
 import wave
-from contextvars import Context
 
 import pytest
 
@@ -51,16 +50,6 @@ def apply_next_side_effect(side_effects):
         side_effect()
 
 
-def wrap_without_account_scope(function):
-    """A worker starts outside any account scope, whereas an eager task would inherit the test's."""
-    return lambda *args, **kwargs: Context().run(function, *args, **kwargs)
-
-
-@pytest.fixture
-def advance_clock(advance_clock):
-    return wrap_without_account_scope(advance_clock)
-
-
 @pytest.fixture
 def transcriber(monkeypatch):
     fake = FakeTranscriber()
@@ -103,7 +92,7 @@ def put_audio(api_client, run_on_commit, transcriber, summarizer):
         with run_on_commit():
             return api_client.put(path, content, content_type="application/octet-stream", **request_options)
 
-    return wrap_without_account_scope(put)
+    return put
 
 
 @pytest.fixture
