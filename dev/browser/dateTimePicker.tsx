@@ -1,7 +1,6 @@
 import type { DateTimePickerProps, DateTimePickerService } from '@/services/dateTimePicker';
 import type { ReactNode } from 'react';
 
-
 function BrowserPicker({ mode, label, value, minDate, maxDate, onChange }: DateTimePickerProps): ReactNode {
   return (
     <input

@@ -1,4 +1,3 @@
-
 import type { FilePicker } from '@/services/filePicker';
 import type { SharedFile, Sharing } from '@/services/sharing';
 import { getDocumentAsync } from 'expo-document-picker';
