@@ -20,7 +20,7 @@ export function Field({ label, hint, isOptional, errorMessage, children }: Field
       </Typography>
       {children}
       {errorMessage ? (
-        <Typography role="alert" aria-live="polite" variant="secondary" color="danger">
+        <Typography role="alert" accessibilityLiveRegion="polite" variant="secondary" color="danger">
           {errorMessage}
         </Typography>
       ) : (

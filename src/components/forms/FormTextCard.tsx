@@ -89,7 +89,7 @@ export function FormTextCard<Values extends FieldValues>({
           style={[styles.input, { minHeight: minLineCount * TEXT_VARIANTS.body.lineHeight }]}
         />
         {error && (
-          <Typography role="alert" aria-live="polite" variant="secondary" color="danger">
+          <Typography role="alert" accessibilityLiveRegion="polite" variant="secondary" color="danger">
             {error.message}
           </Typography>
         )}

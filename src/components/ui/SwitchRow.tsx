@@ -30,7 +30,9 @@ export function SwitchRow({
       leading={leading}
       trailing={
         <Switch
-          aria-label={label}
+          accessible
+          // Unlike View, Switch does not pass aria-label to the native view.
+          accessibilityLabel={label}
           disabled={isDisabled}
           value={value}
           onValueChange={onChange}

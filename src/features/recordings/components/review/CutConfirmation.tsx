@@ -72,7 +72,7 @@ export function CutConfirmation({ recording, overrunSession }: CutConfirmationPr
     >
       <Card label={t('cut.label')} gap="md">
         <Row justify="space-between">
-          <Typography aria-live="polite" variant="title">
+          <Typography accessibilityLiveRegion="polite" variant="title">
             {toLocal(cutMinute * MINUTE_MS).time}
           </Typography>
           <Stepper
