@@ -1,9 +1,19 @@
 import os
+from typing import Any
 
-from celery import Celery
+from celery import Celery, Task
+from celery.signals import task_prerun
+from django.db import close_old_connections
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 app = Celery("enquadre")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
+
+
+@task_prerun.connect
+def close_stale_connections(*, task: "Task[..., Any]", **_: Any) -> None:
+    """Apply CONN_MAX_AGE and CONN_HEALTH_CHECKS to a task, as Django does to a request."""
+    if not task.request.is_eager:
+        close_old_connections()

@@ -11,6 +11,8 @@ CELERY_BEAT_SCHEDULER = "celery.beat.Scheduler"
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_TIMEOUTS, "global_keyprefix": REDIS_PREFIX, "max_retries": 0}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# By default Celery reconnects for each task, which costs more than sending a reminder.
+CELERY_DB_REUSE_MAX = 1000
 CELERY_TASK_DEFAULT_QUEUE = "short"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False

@@ -38,6 +38,10 @@ class RetryableSendError(Exception):
     """The provider certainly did not accept the message, and may accept it later."""
 
 
+class ThroughputExceededError(RetryableSendError):
+    """The sending number is over its messages per second."""
+
+
 class UnknownSendOutcomeError(Exception):
     """The provider may have accepted the message."""
 
@@ -52,7 +56,7 @@ class MessageChannel(Protocol):
     def is_available(self) -> bool: ...
 
     def send_message(self, *, message_id: UUID, phone: str, content: MessageContent) -> SendReceipt:
-        """Send once, or raise one of the three errors above."""
+        """Send once, or raise one of the errors above."""
 
 
 def get_message_channel() -> MessageChannel:

@@ -14,6 +14,7 @@ from enquadre.core.jobs import enqueue_after_commit, register_scan
 from enquadre.messaging.channel import (
     PermanentSendError,
     RetryableSendError,
+    ThroughputExceededError,
     UnknownSendOutcomeError,
     get_message_channel,
 )
@@ -35,6 +36,11 @@ def send_queued_message(message_id: UUID) -> None:
         try:
             receipt = get_message_channel().send_message(
                 message_id=message.id, phone=message.phone, content=message.content
+            )
+        except ThroughputExceededError:
+            # The next scan sends it. A burst must not use up the attempts of the messages at its end.
+            update_message(
+                message, state=MessageState.PENDING, sent_at=None, attempt_count=F("attempt_count") - 1
             )
         except RetryableSendError:
             _schedule_retry(message)

@@ -16,12 +16,14 @@ from enquadre.messaging.channel import (
     RetryableSendError,
     SendReceipt,
     TemplateReference,
+    ThroughputExceededError,
     UnknownSendOutcomeError,
 )
 from enquadre.messaging.models import FailureReason
 
 # The HTTP status is not reliable: throttling arrives as 400, and some permanent faults as 500.
 RETRYABLE_ERROR_CODES = {1, 2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004}
+THROUGHPUT_ERROR_CODE = 130429
 RECIPIENT_ERROR_CODES = {130472, 131021, 131026, 131030, 131047, 131049, 131050}
 
 logger = logging.getLogger(__name__)
@@ -70,6 +72,8 @@ def _post_request(endpoint: str, **request_options: Any) -> Any:
     except (httpx.HTTPError, ValueError, KeyError) as error:
         raise UnknownSendOutcomeError(f"No valid response: {error!r}") from error
 
+    if error_code == THROUGHPUT_ERROR_CODE:
+        raise ThroughputExceededError(f"Refused with error_code={error_code}")
     reason = get_failure_reason(error_code)
     if reason == FailureReason.SERVICE_UNAVAILABLE:
         raise RetryableSendError(f"Refused with error_code={error_code}")

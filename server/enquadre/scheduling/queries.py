@@ -1,6 +1,7 @@
 from bisect import bisect_right
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from operator import itemgetter
 
 from django.db.models import QuerySet
 from django.utils import timezone
@@ -32,13 +33,16 @@ def find_overlapping_sessions(*, starts: Sequence[datetime], duration_minutes: i
     candidates = Session.objects.exclude(status=SessionStatus.CANCELLED).filter(
         start__gt=starts[0] - timedelta(minutes=MAX_DURATION_MINUTES), start__lt=starts[-1] + duration
     )
-    return [
-        session
-        for session in candidates.only("patient_id", "start", "duration_minutes").order_by("start")
-        if _overlaps_any(session, starts, duration)
+    # A year has hundreds of candidates. Comparing timestamps is several times faster than building models.
+    intervals = [(start.timestamp(), (start + duration).timestamp()) for start in starts]
+    overlapping_ids = [
+        session_id
+        for session_id, start, minutes in candidates.values_list("id", "start", "duration_minutes")
+        if _overlaps_any(intervals, start=start.timestamp(), duration_seconds=minutes * 60)
     ]
+    return list(Session.objects.filter(id__in=overlapping_ids).only("patient_id", "start").order_by("start"))
 
 
-def _overlaps_any(session: Session, starts: Sequence[datetime], duration: timedelta) -> bool:
-    index = bisect_right(starts, session.start - duration)
-    return index < len(starts) and starts[index] < session.end
+def _overlaps_any(intervals: Sequence[tuple[float, float]], *, start: float, duration_seconds: int) -> bool:
+    index = bisect_right(intervals, start, key=itemgetter(1))
+    return index < len(intervals) and intervals[index][0] < start + duration_seconds

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from enquadre.messaging.channel import RetryableSendError, UnknownSendOutcomeError
+from enquadre.messaging.channel import RetryableSendError, ThroughputExceededError, UnknownSendOutcomeError
 from enquadre.messaging.models import OutgoingMessage
 from enquadre.messaging.tasks import send_queued_message
 from test.concurrency import run_concurrently
@@ -69,6 +69,15 @@ def test_message_fails_after_five_attempts(message, message_channel, advance_clo
         advance_clock(timedelta(minutes=15))
 
     assert get_state() == "failed"
+
+
+def test_throughput_refusals_use_no_attempt(message, message_channel, advance_clock):
+    message_channel.errors.extend([ThroughputExceededError()] * 6)
+
+    for _ in range(7):
+        advance_clock(timedelta(seconds=30))
+
+    assert get_state() == "sent"
 
 
 def test_expired_message_is_not_sent(message, advance_clock):
