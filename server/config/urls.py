@@ -23,3 +23,8 @@ urlpatterns = [
     path("password/", include("enquadre.accounts.passwords.urls")),
     path("admin/", operator_site.urls),
 ]
+
+handler400 = "enquadre.core.error_views.handle_bad_request"
+handler403 = "enquadre.core.error_views.handle_permission_denied"
+handler404 = "enquadre.core.error_views.handle_not_found"
+handler500 = "enquadre.core.error_views.handle_server_error"

@@ -5,7 +5,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["enquadre.accounts.permissions.HasActiveSubscription"],
     # The OpenAPI file describes the API, so OPTIONS is not served.
     "DEFAULT_METADATA_CLASS": None,
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["enquadre.core.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["enquadre.core.renderers.OrjsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "enquadre.core.pagination.NewestFirstPagination",
     "DEFAULT_SCHEMA_CLASS": "enquadre.core.schema.ErrorDocumentingSchema",

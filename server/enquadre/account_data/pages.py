@@ -5,12 +5,11 @@ from http import HTTPStatus
 from typing import Any
 
 from django.contrib import messages
-from django.contrib.auth.views import LoginView
+from django.contrib.auth.views import LoginView, LogoutView
 from django.http import HttpRequest, HttpResponse, StreamingHttpResponse
 from django.http.response import HttpResponseBase
 from django.shortcuts import redirect, render
 from django.utils.translation import gettext as _
-from django.views import View
 from rest_framework.exceptions import Throttled
 
 from enquadre.account_data.deletion import cancel_deletion, request_deletion
@@ -20,20 +19,24 @@ from enquadre.account_data.forms import PasswordConfirmationForm
 from enquadre.account_data.tasks import start_export
 from enquadre.accounts.forms import THROTTLED_MESSAGE, SignInForm
 from enquadre.accounts.models import Account
-from enquadre.accounts.page_language import BrowserLanguageMixin
 from enquadre.core.account_scope import activate_account_scope, get_active_account
 from enquadre.core.encrypted_files import read_encrypted_file
 from enquadre.core.errors import ConflictError
 from enquadre.core.formatting import format_instant
+from enquadre.core.pages import BrowserLanguagePage, Page
 
 
-class SignInPage(BrowserLanguageMixin, LoginView):
+class SignInPage(BrowserLanguagePage, LoginView):
     form_class = SignInForm
     template_name = "account_data/sign_in.html"
     next_page = "my-data"
 
 
-class SignedInPage(View):
+class SignOutAction(Page, LogoutView):
+    next_page = "my-data-sign-in"
+
+
+class SignedInPage(Page):
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         if not isinstance(request.user, Account):
             return redirect("my-data-sign-in")
@@ -90,7 +93,7 @@ class CancelDeletionAction(SignedInPage):
         return redirect("my-data")
 
 
-class ExportFileView(BrowserLanguageMixin):
+class ExportFileView(BrowserLanguagePage):
     def get(self, request: HttpRequest, token: str) -> HttpResponseBase:
         export = find_linked_export(token)
         if export is None or export.file is None:

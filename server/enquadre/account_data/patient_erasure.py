@@ -15,7 +15,7 @@ from enquadre.finances.models import FinanceEntry
 from enquadre.finances.resources import FINANCE_RESOURCES
 from enquadre.patients.models import Patient
 
-# The resources that show a patient outside her own record.
+# The resources that show a patient outside that patient's record.
 PATIENT_RESOURCES = (
     "patients",
     "sessions",
@@ -31,11 +31,11 @@ PATIENT_RESOURCES = (
 
 @transaction.atomic
 def erase_patient(patient_id: UUID) -> None:
-    """Erase the patient, if the account has her. Settled entries and fiscal documents are kept."""
+    """Erase the patient, if it exists. Settled entries and fiscal documents are kept."""
     patient = Patient.objects.select_for_update().filter(id=patient_id).first()
     if patient is None:
         return
-    # An earlier export holds a copy of her record.
+    # An earlier export holds a copy of the record.
     delete_exports(AccountExport.objects.all())
     previous_file_ids = _find_referenced_file_ids()
     _detach_finance_entries(patient)
@@ -47,14 +47,14 @@ def erase_patient(patient_id: UUID) -> None:
 
 
 def _detach_finance_entries(patient: Patient) -> None:
-    """Delete what she owes, and clear the free text of the remaining entries, which can name her."""
+    """Delete the unpaid charges, and clear the remaining descriptions, which can name the patient."""
     entries = FinanceEntry.objects.filter(patient=patient)
     entries.filter(type=EntryType.INCOME, payment=None).delete()
     entries.update(description="")
 
 
 def _delete_rows_without_foreign_key(patient_id: UUID) -> None:
-    """Apps that cannot import `Patient` name her in a plain `patient_id` column, which does not cascade."""
+    """Apps that cannot import `Patient` use a plain `patient_id` column, which does not cascade."""
     for model in get_account_models():
         for field in model._meta.fields:
             if field.name == "patient_id":

@@ -1,14 +1,15 @@
-from contextlib import suppress
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.contrib.admin.models import LogEntry
-from django.core.files.storage import default_storage
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import QuerySet
 
+from enquadre.account_data.account_models import get_account_models
 from enquadre.accounts.models import DELETION_GRACE_PERIOD, Account
 from enquadre.calendar_sync.connections import revoke_calendar_grant
 from enquadre.core.account_scope import get_active_account
+from enquadre.core.encrypted_files import delete_storage_directory
 from enquadre.core.invalidation import broadcast_invalidation
 
 # How long a purge waits for Google to accept the revocation. After that, the only tokens are destroyed.
@@ -26,17 +27,17 @@ def purge_account(*, current_time: datetime) -> None:
     due_accounts = get_accounts_due_for_purge(current_time - delay).filter(id=account.id)
     with transaction.atomic():
         if due_accounts.select_for_update(skip_locked=True).first():
-            _delete_storage_directory(str(account.id))
+            delete_storage_directory()
+            _delete_tenant_rows(account.id)
             # The admin's history names the account without a foreign key to it.
             LogEntry.objects.filter(object_id=str(account.id)).delete()
             broadcast_invalidation("account")
             account.delete()
 
 
-def _delete_storage_directory(directory: str) -> None:
-    """Listing the directory also finds a file whose row was rolled back."""
-    with suppress(FileNotFoundError):
-        _, file_names = default_storage.listdir(directory)
-        for file_name in file_names:
-            default_storage.delete(f"{directory}/{file_name}")
-    default_storage.delete(directory)
+def _delete_tenant_rows(account_id: UUID) -> None:
+    """The ORM's cascade would load every row. Foreign keys are checked at commit, so any order works."""
+    with connection.cursor() as cursor:
+        for model in get_account_models():
+            table_name = connection.ops.quote_name(model._meta.db_table)
+            cursor.execute(f"DELETE FROM {table_name} WHERE account_id = %s", [account_id])  # noqa: S608

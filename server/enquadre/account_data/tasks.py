@@ -7,7 +7,9 @@ from enquadre.account_data.export.attempts import claim_export, fail_attempt, ru
 from enquadre.account_data.export.services import create_export, delete_exports
 from enquadre.account_data.models import AccountExport, ExportState
 from enquadre.account_data.purge import get_accounts_due_for_purge, purge_account
+from enquadre.accounts.models import Account
 from enquadre.core.account_scope import activate_account_scope
+from enquadre.core.encrypted_files import delete_orphaned_files
 from enquadre.core.jobs import enqueue_after_commit, register_scan
 
 HEARTBEAT_TIMEOUT = timedelta(minutes=15)
@@ -56,3 +58,16 @@ def purge_due_account(account_id: UUID, current_time: datetime) -> None:
 def enqueue_account_purges(*, current_time: datetime) -> None:
     for account_id in get_accounts_due_for_purge(current_time).values_list("id", flat=True):
         enqueue_after_commit(purge_due_account, account_id, current_time)
+
+
+@shared_task
+def clean_up_storage() -> None:
+    """Only existing accounts are visited, so a wrong DATABASE_URL cannot empty the storage."""
+    for account in Account.objects.iterator():
+        with activate_account_scope(account):
+            delete_orphaned_files()
+
+
+@register_scan(interval=timedelta(hours=6))
+def enqueue_storage_cleanup(*, current_time: datetime) -> None:
+    enqueue_after_commit(clean_up_storage)

@@ -1,4 +1,3 @@
-from django.contrib.auth.views import LogoutView
 from django.urls import path
 
 from enquadre.account_data import pages, views
@@ -10,7 +9,7 @@ urlpatterns = [
     path("patients/<uuid:patient_id>/data", views.PatientDataView.as_view()),
     path("my-data", pages.OverviewPage.as_view(), name="my-data"),
     path("my-data/sign-in", pages.SignInPage.as_view(), name="my-data-sign-in"),
-    path("my-data/sign-out", LogoutView.as_view(next_page="my-data-sign-in"), name="my-data-sign-out"),
+    path("my-data/sign-out", pages.SignOutAction.as_view(), name="my-data-sign-out"),
     path("my-data/export", pages.StartExportAction.as_view(), name="my-data-export"),
     path("my-data/download", pages.DownloadExportAction.as_view(), name="my-data-download"),
     path("my-data/download/<token>", pages.ExportFileView.as_view(), name="export-file"),

@@ -62,6 +62,6 @@ class AccountDeletionView(AccountScopedView):
 class PatientDataView(AccountScopedView):
     @extend_schema(responses={204: None})
     def delete(self, request: Request, patient_id: UUID) -> Response:
-        """Erase the patient and her record. Erasing one that the account does not have succeeds."""
+        """Erase the patient with the whole record. Erasing one that the account does not have succeeds."""
         erase_patient(patient_id)
         return Response(status=status.HTTP_204_NO_CONTENT)

@@ -31,7 +31,7 @@ class AccountManager(BaseUserManager["Account"]):
 
 
 class Account(AbstractBaseUser):
-    """One psychologist's practice, and her login."""
+    """One psychologist's practice and login."""
 
     class Plan(models.TextChoices):
         BASIC = "basic"

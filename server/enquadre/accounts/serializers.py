@@ -14,7 +14,25 @@ CRP_PATTERN = re.compile(r"(?:CRP)?[\s:-]*([0-9]{1,2})\s*[/ -]\s*((?:IS)?[0-9]{3
 get_time_zone_names = cache(available_timezones)
 
 
+class CrpField(serializers.CharField):
+    """Accepts a CRP number as typed, and returns it as 06/123456."""
+
+    default_error_messages = {"invalid_crp": "Value must look like 06/123456."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=20, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        # Collapsing white space keeps the match linear in the length of the input.
+        text = " ".join(super().to_internal_value(data).upper().replace(".", "").split())
+        match = CRP_PATTERN.fullmatch(text)
+        if match is None:
+            self.fail("invalid_crp")
+        return f"{int(match[1]):02}/{match[2]}"
+
+
 class AccountSerializer(serializers.ModelSerializer[Account]):
+    reg_number = CrpField(required=False, allow_blank=True)
     cpf = CpfField(required=False, allow_blank=True)
     purge_at = serializers.DateTimeField(read_only=True, allow_null=True)
 
@@ -35,14 +53,6 @@ class AccountSerializer(serializers.ModelSerializer[Account]):
             "created_at",
         ]
         read_only_fields = ["owner_email", "plan", "calendar_linked", "deletion_requested_at"]
-
-    def validate_reg_number(self, reg_number: str) -> str:
-        if not reg_number:
-            return ""
-        match = CRP_PATTERN.fullmatch(reg_number.upper().replace(".", ""))
-        if match is None:
-            raise serializers.ValidationError("reg_number must look like 06/123456", code="invalid_crp")
-        return f"{int(match[1]):02}/{match[2]}"
 
     def validate_time_zone(self, time_zone: str) -> str:
         if time_zone not in get_time_zone_names():

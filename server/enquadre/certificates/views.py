@@ -14,7 +14,7 @@ from enquadre.core.serializers import parse_input
 from enquadre.core.views import AccountScopedView
 
 # Opening a PKCS#12 file runs a deliberately slow key derivation.
-UPLOAD_RATE_LIMIT = RateLimit("certificate_upload", max_attempt_count=20, window=timedelta(minutes=15))
+UPLOAD_RATE_LIMIT = RateLimit("certificate-upload", max_attempt_count=20, window=timedelta(minutes=15))
 
 
 def build_certificate_response(certificate: Certificate | None) -> Response:

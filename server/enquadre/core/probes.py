@@ -1,6 +1,5 @@
 """Liveness and readiness for a process supervisor or a load balancer."""
 
-from collections.abc import Callable
 from http import HTTPStatus
 
 import redis
@@ -8,7 +7,7 @@ from django.conf import settings
 from django.db import DatabaseError, connection
 from django.http import HttpRequest, HttpResponse, JsonResponse
 
-RequestHandler = Callable[[HttpRequest], HttpResponse]
+from enquadre.core.caching import RequestHandler
 
 
 def answer_probes(get_response: RequestHandler) -> RequestHandler:

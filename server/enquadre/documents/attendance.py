@@ -33,7 +33,9 @@ def format_modality(modality: str) -> str:
 def format_first_attended_date(patient: Patient) -> str:
     session = get_attended_sessions(patient).first()
     if session is None:
-        raise _build_no_sessions_error(patient)
+        raise RequestError(
+            code="never_attended", message=f"patient={patient.id} has no session with status=done"
+        )
     return format_long_date(get_session_date(session))
 
 
@@ -46,7 +48,11 @@ def format_attended_sessions(patient: Patient, *, start_date: date, end_date: da
     )
     lines = [_format_session(session) for session in sessions[: MAX_LISTED_SESSION_COUNT + 1]]
     if not lines:
-        raise _build_no_sessions_error(patient)
+        raise RequestError(
+            code="no_attended_sessions",
+            message=f"patient={patient.id} has no session with status=done in {start_date}..{end_date}",
+            field="start_date",
+        )
     if len(lines) > MAX_LISTED_SESSION_COUNT:
         raise RequestError(
             code="too_many_attended_sessions",
@@ -64,11 +70,3 @@ def _format_session(session: Session) -> str:
         "end": format_local_time(session.end),
         "modality": format_modality(session.modality),
     }
-
-
-def _build_no_sessions_error(patient: Patient) -> RequestError:
-    return RequestError(
-        code="no_attended_sessions",
-        message=f"patient={patient.id} has no session with status=done in the period",
-        field="start_date",
-    )

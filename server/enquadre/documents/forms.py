@@ -4,6 +4,7 @@ from django.utils.text import slugify
 from django.utils.translation import gettext as _
 from django.utils.translation import gettext_lazy
 
+from enquadre.core.text import remove_accents
 from enquadre.documents.models import Document
 
 
@@ -32,7 +33,7 @@ class SignatureForm(forms.Form):
         """Only the first name must match: the record may lack a middle name or a surname."""
         words: list[str] = self.cleaned_data["signer_name"].split()
         expected_words = self.expected_name.split()
-        if slugify(words[0]) != slugify(expected_words[0]):
+        if _normalize_name(words[0]) != _normalize_name(expected_words[0]):
             raise forms.ValidationError(
                 _("This document is for %(name)s to sign. Check the name."),
                 params={"name": self.expected_name},
@@ -40,3 +41,8 @@ class SignatureForm(forms.Form):
         if len(words) == 1 and len(expected_words) > 1:
             raise forms.ValidationError(_("Type your full name."))
         return " ".join(words)
+
+
+def _normalize_name(name: str) -> str:
+    """Remove accents, case and punctuation, and keep the letters of any alphabet."""
+    return slugify(remove_accents(name), allow_unicode=True)

@@ -7,22 +7,21 @@ from django.db import transaction
 from django.http import HttpRequest, HttpResponse, QueryDict
 from django.http.response import HttpResponseBase
 from django.shortcuts import render
-from django.utils import timezone, translation
+from django.utils import timezone
 from django.utils.decorators import method_decorator
-from django.views import View
 from django.views.decorators.csrf import csrf_exempt
 
-from enquadre.accounts.models import Account
 from enquadre.accounts.subscriptions import is_account_operating
 from enquadre.core.account_scope import activate_account_scope
 from enquadre.core.digests import compute_sha256
 from enquadre.core.invalidation import broadcast_invalidation
+from enquadre.core.pages import BrowserLanguagePage
 from enquadre.patient_links.models import LinkPurpose, LinkState, PatientLink
 
 
 # The secret in the URL is the only credential, so a cross-site request has no cookie to abuse.
 @method_decorator(csrf_exempt, name="dispatch")
-class OpenLinkView(View, ABC):
+class OpenLinkView(BrowserLanguagePage, ABC):
     """A page behind a link. A link that is unknown or no longer open gets a notice instead."""
 
     purpose: ClassVar[LinkPurpose]
@@ -45,8 +44,7 @@ class OpenLinkView(View, ABC):
         links = PatientLink.unscoped.filter(purpose=self.purpose, token_digest=compute_sha256(token))
         link = links.select_for_update(no_key=True).first()
         if link is None:
-            with translation.override(Account.Language.PORTUGUESE):
-                return render(self.request, "patient_links/unknown.html", status=HTTPStatus.NOT_FOUND)
+            return render(self.request, "patient_links/unknown.html", status=HTTPStatus.NOT_FOUND)
 
         with activate_account_scope(link.account):
             state = link.state if is_account_operating(link.account) else LinkState.REVOKED

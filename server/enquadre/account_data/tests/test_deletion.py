@@ -4,6 +4,7 @@ import pytest
 
 from enquadre.accounts.models import Account
 from enquadre.accounts.subscriptions import is_account_operating
+from enquadre.core.mail_queue import queue_email
 from enquadre.messaging.channel import RetryableSendError
 from enquadre.patient_links.models import LinkPurpose
 from enquadre.patient_links.services import issue_link
@@ -64,6 +65,15 @@ def test_reminder_awaiting_retry_is_withdrawn(request_deletion, advance_clock, c
     advance_clock(timedelta(minutes=5))
 
     assert message_channel.sent_messages == []
+
+
+def test_unsent_email_to_patient_is_withdrawn(account, request_deletion, advance_clock, mailoutbox):
+    queue_email(recipient="marina@example.com", subject="Link", body="Link", patient_id=PatientFactory().id)
+    request_deletion()
+
+    advance_clock(timedelta(minutes=2))
+
+    assert [email.to for email in mailoutbox] == [[account.owner_email]]
 
 
 def test_patient_links_stop(request_deletion, client):

@@ -2,6 +2,7 @@ import pytest
 
 from enquadre.account_data.account_models import get_account_models
 from enquadre.calendar_sync.models import EventLink
+from enquadre.core.models import OutgoingEmail
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.invoices.models import Invoice, InvoicePayment
 from enquadre.messaging.models import OutgoingMessage
@@ -41,14 +42,14 @@ def test_only_tax_records_outlive_patient(erase_patient):
     assert kept_models == {FinanceEntry, Payment, Invoice, InvoicePayment, EventLink}
 
 
-@pytest.mark.parametrize("model", [Notification, OutgoingMessage])
+@pytest.mark.parametrize("model", [Notification, OutgoingEmail, OutgoingMessage])
 def test_rows_without_foreign_key_are_erased(erase_patient, model):
     erase_patient(create_row_of_each_model()[Patient])
 
     assert not model.objects.exists()
 
 
-def test_only_her_files_are_erased(erase_patient, list_stored_files):
+def test_only_files_of_patient_are_erased(erase_patient, list_stored_files):
     SignedDocumentFactory()
     expected_files = list_stored_files()
 
@@ -57,7 +58,7 @@ def test_only_her_files_are_erased(erase_patient, list_stored_files):
     assert list_stored_files() == expected_files
 
 
-def test_export_that_holds_her_record_is_erased(erase_patient, list_stored_files):
+def test_export_that_holds_the_record_is_erased(erase_patient, list_stored_files):
     patient = PatientFactory()
     ReadyExportFactory()
 

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
+from django.core.files.storage import default_storage
 from django.db import connection
 from django.utils import timezone
 
-from enquadre.account_data import purge
 from enquadre.account_data.tasks import enqueue_account_purges
 from enquadre.accounts.models import Account
 from enquadre.accounts.services import issue_device_token
@@ -36,7 +36,7 @@ def revocation_endpoint(httpserver, settings):
     return endpoint
 
 
-def create_leaving_account(create_rows):
+def create_account_pending_deletion(create_rows):
     account = AccountFactory(deletion_requested_at=timezone.now())
     issue_device_token(account)
     with activate_account_scope(account):
@@ -58,7 +58,7 @@ def test_purge_leaves_database_as_before_account_existed(other_account, run_purg
     with activate_account_scope(other_account):
         create_row_of_each_model()
     expected_rows = dump_database()
-    account = create_leaving_account(create_row_of_each_model)
+    account = create_account_pending_deletion(create_row_of_each_model)
     LogEntry.objects.log_actions(other_account.id, [account], CHANGE)
 
     run_purge_scan()
@@ -70,7 +70,7 @@ def test_purge_leaves_storage_as_before_account_existed(other_account, run_purge
     with activate_account_scope(other_account):
         create_row_of_each_model()
     expected_paths = set(media_root.rglob("*"))
-    create_leaving_account(create_row_of_each_model)
+    create_account_pending_deletion(create_row_of_each_model)
 
     run_purge_scan()
 
@@ -78,7 +78,7 @@ def test_purge_leaves_storage_as_before_account_existed(other_account, run_purge
 
 
 def test_purge_deletes_file_without_row(run_purge_scan, list_stored_files):
-    create_leaving_account(lambda: store_encrypted_file([b"content"]).delete())
+    create_account_pending_deletion(lambda: store_encrypted_file([b"content"]).delete())
 
     run_purge_scan()
 
@@ -97,9 +97,9 @@ def test_interrupted_purge_is_completed_by_next_scan(run_purge_scan, list_stored
     def raise_storage_error(name):
         raise OSError("storage unavailable")
 
-    create_leaving_account(lambda: store_encrypted_file([b"content"]))
+    create_account_pending_deletion(lambda: store_encrypted_file([b"content"]))
     with monkeypatch.context() as patch:
-        patch.setattr(purge.default_storage, "delete", raise_storage_error)
+        patch.setattr(default_storage, "delete", raise_storage_error)
         run_purge_scan()
 
     run_purge_scan()
@@ -108,11 +108,11 @@ def test_interrupted_purge_is_completed_by_next_scan(run_purge_scan, list_stored
 
 
 def test_purge_revokes_google_grant(run_purge_scan, httpserver):
-    create_leaving_account(lambda: CalendarConnectionFactory(refresh_token="her-token"))
+    create_account_pending_deletion(lambda: CalendarConnectionFactory(refresh_token="stored-token"))
 
     run_purge_scan()
 
-    assert [request.form["token"] for request, _ in httpserver.log] == ["her-token"]
+    assert [request.form["token"] for request, _ in httpserver.log] == ["stored-token"]
 
 
 @pytest.mark.parametrize(("day_count", "expected_account_count"), [(15, 1), (16, 0)])
@@ -120,7 +120,7 @@ def test_purge_waits_two_days_for_google(
     run_purge_scan, revocation_endpoint, day_count, expected_account_count
 ):
     revocation_endpoint.respond_with_json({}, status=503)
-    create_leaving_account(CalendarConnectionFactory)
+    create_account_pending_deletion(CalendarConnectionFactory)
 
     run_purge_scan(day_count=day_count)
 

@@ -9,14 +9,14 @@ from django.utils.translation import gettext as _
 from rest_framework.exceptions import Throttled
 
 from enquadre.accounts.forms import THROTTLED_MESSAGE
-from enquadre.accounts.page_language import BrowserLanguageMixin
 from enquadre.accounts.passwords.forms import NewPasswordForm, ResetRequestForm
 from enquadre.accounts.passwords.links import request_password_reset
 from enquadre.core.errors import ConflictError
+from enquadre.core.pages import BrowserLanguagePage
 from enquadre.core.rate_limits import get_client_ip
 
 
-class ResetRequestPage(BrowserLanguageMixin, auth_views.PasswordResetView):
+class ResetRequestPage(BrowserLanguagePage, auth_views.PasswordResetView):
     form_class = ResetRequestForm
     template_name = "accounts/reset_request.html"
 
@@ -30,14 +30,14 @@ class ResetRequestPage(BrowserLanguageMixin, auth_views.PasswordResetView):
         return self.form_invalid(form) if form.errors else redirect(self.get_success_url())
 
 
-class ResetRequestedPage(BrowserLanguageMixin, auth_views.PasswordResetDoneView):
+class ResetRequestedPage(BrowserLanguagePage, auth_views.PasswordResetDoneView):
     template_name = "accounts/reset_requested.html"
 
 
-class NewPasswordPage(BrowserLanguageMixin, auth_views.PasswordResetConfirmView):
+class NewPasswordPage(BrowserLanguagePage, auth_views.PasswordResetConfirmView):
     form_class = NewPasswordForm
     template_name = "accounts/new_password.html"
 
 
-class PasswordSavedPage(BrowserLanguageMixin, auth_views.PasswordResetCompleteView):
+class PasswordSavedPage(BrowserLanguagePage, auth_views.PasswordResetCompleteView):
     template_name = "accounts/password_saved.html"

@@ -32,6 +32,12 @@ def test_malformed_body_gets_error_body(api_client, body, expected_code):
     assert response.json()["code"] == expected_code
 
 
+def test_deeply_nested_body_is_refused(api_client):
+    response = api_client.post("/patients", "[" * 100_000, content_type="application/json")
+
+    assert response.json()["code"] == "parse_error"
+
+
 def test_oversized_body_is_refused(api_client):
     response = api_client.post("/patients", {"notes": "x" * 3_000_000})
 

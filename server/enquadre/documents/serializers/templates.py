@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from enquadre.accounts.serializers import AccountSerializer
+from enquadre.accounts.serializers import CrpField
 from enquadre.core.serializers import CpfField, MoneyField
 from enquadre.core.validators import validate_year
 from enquadre.documents.models import MAX_BODY_LENGTH, Template
@@ -30,7 +30,7 @@ class PrefillInputsSerializer(PrefillTargetSerializer):
     patient_cpf = CpfField(required=False)
     guardian_cpf = CpfField(required=False)
     psychologist_cpf = CpfField(required=False)
-    reg_number = serializers.CharField(required=False, max_length=20)
+    reg_number = CrpField(required=False)
     address = serializers.CharField(required=False, max_length=200)
     city = serializers.CharField(required=False, max_length=80)
 
@@ -47,9 +47,6 @@ class PrefillInputsSerializer(PrefillTargetSerializer):
     requester = serializers.CharField(required=False, max_length=120)
     condition = serializers.CharField(required=False, max_length=2000)
     validity_days = serializers.IntegerField(required=False, min_value=1, max_value=730)
-
-    def validate_reg_number(self, reg_number: str) -> str:
-        return AccountSerializer().validate_reg_number(reg_number)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         start_date, end_date = attrs.get("start_date"), attrs.get("end_date")

@@ -101,7 +101,7 @@ def test_certificate_is_one_paragraph(api_client):
 
 
 @pytest.mark.parametrize("secret_text", ["ansiedade", "Marina", "127.0.0.1"])
-def test_text_and_evidence_are_stored_encrypted(answer_document, secret_text):
+def test_confidential_columns_are_stored_encrypted(answer_document, secret_text):
     document = DocumentFactory(body="Quadro de ansiedade.")
 
     answer_document(document)

@@ -173,6 +173,14 @@ def test_declaration_refuses_unusable_period(api_client, patient, period, expect
     assert response["field_errors"][0]["code"] == expected_code
 
 
+def test_start_of_care_needs_attended_session(api_client):
+    save_wording(api_client, "Em acompanhamento desde {início do acompanhamento}.")
+
+    response = prefill(api_client, PatientFactory(), Template.DECLARATION)
+
+    assert (response["code"], response["field_errors"]) == ("never_attended", [])
+
+
 def test_typed_full_stop_is_not_doubled(api_client, patient):
     body = prefill(api_client, patient, Template.DECLARATION, purpose="reembolso.")["body"]
 

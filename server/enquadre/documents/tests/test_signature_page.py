@@ -61,6 +61,17 @@ def test_signature_requires_full_name_of_signer(answer_document, signer_name, ex
     assert document.state == expected_state
 
 
+@pytest.mark.parametrize(
+    ("signer_name", "expected_state"), [("山田 花子", DocumentState.SIGNED), ("? ?", DocumentState.SENT)]
+)
+def test_name_in_another_alphabet_is_compared(answer_document, signer_name, expected_state):
+    document = DocumentFactory(patient__name="山田 花子")
+
+    answer_document(document, signer_name=signer_name)
+
+    assert document.state == expected_state
+
+
 def test_patient_with_guardian_cannot_sign(answer_document):
     page = answer_document(DocumentFactory(patient__guardian_name="Carla Reis"))
 

@@ -90,6 +90,10 @@ def test_unknown_token_returns_not_found(client, link_url):
     assert client.get(f"{link_url}0").status_code == 404
 
 
+def test_unknown_token_is_explained_in_browser_language(client, link_url):
+    assert "não encontrado" in client.get(f"{link_url}0", headers={"Accept-Language": "pt-BR"}).text
+
+
 def test_token_is_not_stored(link_url):
     assert link_url.rpartition("-")[2] not in read_raw_row(PatientLink.objects.get())
 

@@ -15,11 +15,6 @@
   border-color: var(--field-border);
 }
 
-.button.danger {
-  background: var(--danger-fill);
-  color: var(--danger-text);
-}
-
 .button.plain {
   background: none;
   color: var(--text);

@@ -216,3 +216,8 @@ input[type='checkbox'] {
   background: var(--card);
   color: var(--text);
 }
+
+.button.danger {
+  background: var(--danger-fill);
+  color: var(--danger-text);
+}

@@ -47,8 +47,3 @@ summary {
   list-style: none;
   cursor: pointer;
 }
-
-.button.decline {
-  background: var(--danger-fill);
-  color: var(--danger-text);
-}

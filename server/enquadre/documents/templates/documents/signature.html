@@ -58,7 +58,7 @@
     <details>
       <summary>{% translate "I do not want to sign" %}</summary>
       <p class="secondary notice">{% translate "Type your name above to decline. This link then stops working." %}</p>
-      <button class="button decline" name="is_declined" value="true">{% translate "Decline document" %}</button>
+      <button class="button danger" name="is_declined" value="true">{% translate "Decline document" %}</button>
     </details>
   </form>
 {% endblock %}
