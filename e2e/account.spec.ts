@@ -31,7 +31,7 @@ async function submitNewPassword(page: Page, submitLabel: string) {
   await getButton(page, submitLabel).click();
 }
 
-test('an invited psychologist sets her password and sees the checklist', async ({ page, request }) => {
+test('an invitation leads to the checklist of a new account', async ({ page, request }) => {
   const email = `${randomUUID()}@example.com`;
   runOperatorCommand('create_account', email, '--name', 'Clara Viana');
 

@@ -55,7 +55,7 @@ test('a contract goes from its template to a signed PDF that both parties hold',
 
   await signContract(await openWhatsAppLink(page, patient.phone));
 
-  await expect(getText(page, 'Marina Souza Albuquerque')).toBeVisible();
+  await expect(getText(page, 'Signed by Marina Souza Albuquerque')).toBeVisible();
   const sharedPdf = await waitForDownload(page, () => getButton(page, 'Share PDF').click());
   expect(extractPdfText(sharedPdf)).toMatch(
     /CPF 111\.444\.777-35.*No sessions in July.*Signature page.*Marina Souza Albuquerque.*127\.0\.0\.1/,
@@ -68,7 +68,7 @@ test('a contract goes from its template to a signed PDF that both parties hold',
   ]);
 });
 
-test('a declaration in her own wording keeps its proof of delivery out of the PDF', async ({
+test('a declaration in a custom wording keeps its proof of delivery out of the PDF', async ({
   page,
   account,
 }) => {
@@ -87,7 +87,9 @@ test('a declaration in her own wording keeps its proof of delivery out of the PD
 
   await signDocument(await openWhatsAppLink(page, patient.phone));
 
+  await getButton(page, /Received by Marina/).click();
   await expect(getText(page, '127.0.0.1')).toBeVisible();
+  await getButton(page, 'Close').click();
   const pdfText = extractPdfText(await waitForDownload(page, () => getButton(page, 'Share PDF').click()));
   expect(pdfText).toMatch(new RegExp(`Marina Albuquerque came on:.*from ${getLocalTime(session.start)}`));
   expect(pdfText).not.toMatch(/127\.0\.0\.1|Souza/);

@@ -31,6 +31,10 @@ test('password reset', async ({ page, request, account, t, captureScreen }) => {
   await captureScreen('account-web-password-link-used');
   await page.getByRole('link').click();
   await captureScreen('account-web-reset');
+  await page.context().clearCookies();
+  await page.getByRole('textbox').fill(account.email);
+  await page.getByRole('button').click();
+  await captureScreen('account-web-error');
 });
 
 test('checklist, password and privacy', async ({ page, account, t, captureScreen }) => {

@@ -48,10 +48,15 @@ test('record tab and forms', async ({ page, t, captureScreen, openSeededApp }) =
   await getButton(page, /Marina/)
     .first()
     .click();
+  await getButton(page, new RegExp(t('documents:answers.proofOfDelivery', { name: 'Marina' }))).click();
+  await captureScreen('documents-evidence');
+  await getButton(page, t('actions.close')).click();
   await getButton(page, t('actions.more')).click();
   await captureScreen('documents-menu');
   await getButton(page, t('actions.close')).click();
-  await getButton(page, /Marina/).click();
+  await getButton(page, /Marina/)
+    .first()
+    .click();
   await captureScreen('documents-record-tab');
   for (const template of ['declaration', 'certificate']) {
     await getButton(page, t('documents:newDocument')).click();
@@ -73,6 +78,11 @@ test('first documents of a new account', async ({ page, request, language, t, ca
   await openApp(page, account);
   await openDocumentsScreen(page, t);
   await captureScreen('documents-empty');
+  await getButton(page, t('documents:templates.declaration.name')).click();
+  await selectOption(page, LONG_NAME);
+  await getButton(page, t('documents:noAttendance.action')).waitFor();
+  await captureScreen('documents-no-attendance');
+  await getButton(page, t('actions.close')).click();
   await getButton(page, t('documents:templates.contract.name')).click();
   await selectOption(page, LONG_NAME);
   await captureScreen('documents-new-contract');

@@ -4,7 +4,7 @@ import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition } from '@/sync/definitions';
 import { removeRow } from '@/utils/rows';
 
-/** It goes through the outbox so that it follows her unsent writes, which would otherwise bring her back. */
+/** In the outbox it follows the patient's unsent writes, which would otherwise recreate the patient. */
 export const erasePatientWrite: WriteDefinition<{ patientId: string }> = {
   kind: 'patient.erase',
   resources: ['patients', 'sessions'],

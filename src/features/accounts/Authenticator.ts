@@ -13,7 +13,7 @@ export const CREDENTIALS_KEY = 'credentials.v1';
 export type AuthState =
   | { status: 'loading' }
   | { status: 'signedOut'; accessFailure?: AccessFailure }
-  /** `isRestored` is false when the user has just typed her password. */
+  /** `isRestored` is false when the user has just typed the password. */
   | { status: 'signedIn'; client: SyncClient; isRestored: boolean };
 
 /** Signs in and out, and owns the signed-in account's `SyncClient`. */

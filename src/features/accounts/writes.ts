@@ -9,8 +9,8 @@ export const updateAccountWrite: WriteDefinition<{
   changes: Schemas['PatchedAccountRequest'];
 }> = {
   kind: 'account.update',
-  // The time zone decides which month a session belongs to, and the name appears in the reminder.
-  resources: ['account', 'sessions', 'reminder-settings'],
+  // The time zone decides a session's month. Reminders and documents use the name, the CRP and the language.
+  resources: ['account', 'sessions', 'reminder-settings', 'documents', 'document-templates'],
   send: (api, { changes }) => api.PATCH('/account', { body: changes }),
   getRowIds: ({ accountId }) => [accountId],
   getOptimisticUpdates: ({ changes }) => [

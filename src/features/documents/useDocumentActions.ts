@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import { readBody, readFile } from '@/api/client';
+import { type ApiClient, readBody, readFile } from '@/api/client';
 import { usePdfExport } from '@/components/data/usePdfExport';
 import { type ServerAction, useServerAction } from '@/components/data/useServerAction';
 import { useToast } from '@/components/overlays/ToastProvider';
@@ -44,24 +44,26 @@ export function useDocumentActions(document: PatientDocument, patient: Patient):
     },
   });
 
-  const revokeLink = useServerAction(
-    async (api) => {
-      const isConfirmed = await askConfirmation({
-        title: t('revocation.title'),
-        message: t('revocation.message'),
-        confirmLabel: t('actions.revokeLink'),
-        cancelLabel: t('revocation.keep'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await api.POST('/documents/{id}/revoke-link', { params });
-      }
-    },
-    ['documents'],
-  );
+  async function offerRevocation(api: ApiClient, message: string): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('revocation.title'),
+      message,
+      confirmLabel: t('actions.revokeLink'),
+      cancelLabel: t('revocation.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await api.POST('/documents/{id}/revoke-link', { params });
+    }
+  }
+
+  const revokeLink = useServerAction((api) => offerRevocation(api, t('revocation.message')), ['documents']);
 
   const duplicateDocument = useServerAction(
     async (api) => {
+      if (document.state === 'sent' && document.link?.state === 'open') {
+        await offerRevocation(api, t('revocation.previousVersion'));
+      }
       const { template, body, has_recording_clause } = document;
       const id = randomUUID();
       await api.POST('/documents', {

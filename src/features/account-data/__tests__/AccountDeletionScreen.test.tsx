@@ -22,7 +22,7 @@ it('starts the countdown once the password is confirmed', async () => {
   await renderApp({ route, handlers: { 'POST /account/deletion': scheduledAccount } });
 
   await pressButton('Delete my account');
-  await fillField('Password', 'her password');
+  await fillField('Password', 'current password');
   await pressButton('Delete in 14 days');
 
   expect(await screen.findByText('14 days left')).toBeOnTheScreen();

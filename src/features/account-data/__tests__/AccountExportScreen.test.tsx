@@ -23,7 +23,7 @@ async function renderExportScreen(
 
 async function startExport() {
   await pressButton('Prepare my file');
-  await fillField('Password', 'her password');
+  await fillField('Password', 'current password');
   await pressButton('Start the export');
 }
 
@@ -32,7 +32,7 @@ it('starts an export with the password', async () => {
 
   await startExport();
 
-  expect(server.getBodies('POST /account-export')).toEqual([{ password: 'her password' }]);
+  expect(server.getBodies('POST /account-export')).toEqual([{ password: 'current password' }]);
 });
 
 it('shows a wrong password under its field', async () => {

@@ -34,14 +34,14 @@ it('explains a throttled request', async () => {
   expect(await screen.findByText(/Too many attempts/)).toBeOnTheScreen();
 });
 
-it('leads a lapsed subscriber to the web page for her data', async () => {
+it('leads a lapsed subscriber to the web page for export or deletion', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await renderApp({
     isSignedIn: false,
     handlers: { 'POST /auth/sign-in': createErrorResponse(403, 'subscription_inactive') },
   });
   await fillField('E-mail', 'helena@example.com');
-  await fillField('Password', 'her password');
+  await fillField('Password', 'current password');
   await pressButton('Sign in');
 
   await pressButton('Export or delete my data');

@@ -11,7 +11,18 @@ const signedDeclaration = buildDocument({
   signed_at: '2027-04-20T01:30:00Z',
   signer_name: 'Marina S. Albuquerque',
   signer_ip: '203.0.113.7',
+  content_sha256: 'c0ffee',
   has_final_pdf: true,
+});
+const sentContract = buildDocument({
+  state: 'sent',
+  link: {
+    state: 'open',
+    created_at: '2027-04-19T12:00:00Z',
+    expires_at: '2027-04-26T12:00:00Z',
+    used_at: null,
+    message: null,
+  },
 });
 
 function renderDetailScreen(document = buildDocument(), certificate = MISSING_CERTIFICATE) {
@@ -23,6 +34,8 @@ function renderDetailScreen(document = buildDocument(), certificate = MISSING_CE
       'PATCH /documents/document-1': {},
       'DELETE /documents/document-1': {},
       'POST /documents/document-1/send': { url: 'https://example.com/p/d-1' },
+      'POST /documents/document-1/revoke-link': {},
+      'POST /documents': {},
       'GET /documents/document-1/pdf': () =>
         new Response('%PDF', { headers: { 'Content-Type': 'application/pdf' } }),
     },
@@ -104,14 +117,49 @@ it('does not attribute a later certificate to a final PDF', async () => {
   expect(await screen.findByText('Simple electronic signature')).toBeOnTheScreen();
 });
 
-it.each(['Proof of delivery', 'Marina S. Albuquerque', '04/19/2027, 22:30', '203.0.113.7'])(
+it("shows the time of the answer in the account's time zone", async () => {
+  await renderDetailScreen(signedDeclaration);
+
+  expect(await screen.findByText('04/19/2027, 22:30')).toBeOnTheScreen();
+});
+
+it.each(['Proof of delivery', 'Marina S. Albuquerque', '203.0.113.7', 'c0ffee'])(
   'shows "%s" in the evidence of a signed declaration',
   async (expectedText) => {
     await renderDetailScreen(signedDeclaration);
 
+    await pressButton(/Received by Marina/);
+
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it('shows that the signer did not authorize the recording', async () => {
+  await renderDetailScreen({ ...signedDeclaration, template: 'contract', has_recording_clause: true });
+
+  expect(await screen.findByText('Recording and AI not authorised')).toBeOnTheScreen();
+});
+
+it('reports an e-mail that was not sent', async () => {
+  await renderDetailScreen({ ...sentContract, email: { recipient: 'marina@example.com', state: 'failed' } });
+
+  expect(await screen.findByText(/marina@example.com could not be sent/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Cancel the link', 1],
+  ['Keep the link', 0],
+])('follows the answer "%s" when a new version replaces a sent one', async (answer, expectedCount) => {
+  const { server } = await renderDetailScreen(sentContract);
+  await pressButton('More options');
+  await pressButton(/Create a new version/);
+
+  await screen.findByText(/can still be signed/);
+  await pressButton(answer);
+
+  await waitFor(() => expect(server.getBodies('POST /documents')).toHaveLength(1));
+  expect(server.getBodies('POST /documents/document-1/revoke-link')).toHaveLength(expectedCount);
+});
 
 it('shares the final PDF', async () => {
   const { services } = await renderDetailScreen(signedDeclaration);

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '@test/actions';
+import { fillField, pickDateTime, pressButton, selectTab } from '@test/actions';
 import { buildDocumentSummary, buildPrefillForm } from '@test/factories/documents';
+import { buildPatient } from '@test/factories/patients';
 import { renderApp } from '@test/renderApp';
 
 function renderDocumentsScreen(documents = [buildDocumentSummary({ status: 'sent' })]) {
@@ -47,6 +48,20 @@ it('starts a document from a template and a patient', async () => {
 
   await pressButton(/Declaration/);
   await pressButton(/Marina Albuquerque/);
+
+  expect(await screen.findByRole('heading', { name: /New\s+declaration/ })).toBeOnTheScreen();
+});
+
+it('continues with a patient who is created from the picker', async () => {
+  const { server } = await renderDocumentsScreen([]);
+  server.handlers['POST /patients'] = ({ body }) => (server.handlers['GET /patients'] = [buildPatient(body)]);
+  await pressButton(/Declaration/);
+  await pressButton(/New patient/);
+  await fillField('Name', 'Ana Lopes');
+  await pickDateTime('Birth date', '1990-05-17');
+  await fillField('Phone', '(11) 91234-5678');
+
+  await pressButton('Add patient');
 
   expect(await screen.findByRole('heading', { name: /New\s+declaration/ })).toBeOnTheScreen();
 });

@@ -65,6 +65,14 @@ it('says when the patient has no attended session', async () => {
   expect(await screen.findByText(/has no session marked as done/)).toBeOnTheScreen();
 });
 
+it('leads to the agenda when the patient has no attended session', async () => {
+  await renderNewDocumentScreen({ input_names: ['start_date', 'end_date'] });
+
+  await pressButton('Open the agenda');
+
+  expect(await screen.findByRole('tab', { name: 'Agenda' })).toBeSelected();
+});
+
 it('keeps the typed value when the server fails', async () => {
   await renderNewDocumentScreen({ input_names: ['purpose'] }, createErrorResponse(503, 'unknown'));
   await fillField('Purpose', 'reimbursement');

@@ -32,7 +32,7 @@ export function TemplateCards({ onSelect }: { onSelect: (template: TemplateName)
     <Column>
       <Row wraps gap="sm" justify="space-between" style={styles.heading}>
         <Typography role="heading" variant="label">
-          {t('templatesLabel')}
+          {t('newDocument')}
         </Typography>
         <ActionButton variant="link" label={t('wording.action')} onPress={editWording} />
       </Row>

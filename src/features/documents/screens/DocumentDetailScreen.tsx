@@ -13,12 +13,10 @@ import { type Patient, usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useServerQuery } from '@/sync/useServerQuery';
 
-import { DeliveryCard } from '../components/detail/DeliveryCard';
 import { DocumentFooter } from '../components/detail/DocumentFooter';
 import { DocumentMenuButton } from '../components/detail/DocumentMenuButton';
 import { DocumentPreview } from '../components/detail/DocumentPreview';
-import { EvidenceCard } from '../components/detail/EvidenceCard';
-import { SignatureKindCard } from '../components/detail/SignatureKindCard';
+import { SignatureSummary } from '../components/detail/SignatureSummary';
 import { DocumentStatusChip } from '../components/DocumentStatusChip';
 import { StepProgress } from '../components/StepProgress';
 import { documentQuery, type PatientDocument } from '../queries';
@@ -53,9 +51,7 @@ function DocumentDetail({ document, patient, onRefresh }: DocumentDetailProps): 
           subtitle={<DocumentStatusChip documentId={document.id} status={document.status} />}
           onPress={openRecord}
         />
-        <EvidenceCard document={document} />
-        <DeliveryCard document={document} />
-        <SignatureKindCard document={document} />
+        <SignatureSummary document={document} />
         <DocumentPreview content={document.content} />
       </ScreenContent>
       <DocumentFooter document={document} patient={patient} actions={actions} />

@@ -6,13 +6,12 @@ import { QueryList } from '@/components/data/QueryList';
 import { SyncBanner } from '@/components/data/SyncBanner';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { useOverlay } from '@/components/overlays/OverlayProvider';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PillTabs } from '@/components/ui/PillTabs';
-import { PatientPickerSheet } from '@/features/patients/components/PatientPickerSheet';
-import { type Patient, usePatientsById } from '@/features/patients/queries';
+import { usePatientsById } from '@/features/patients/queries';
+import { usePatientPicker } from '@/features/patients/usePatientPicker';
 import type { ScreenProps } from '@/routes';
 import { usePaginatedQuery } from '@/sync/useServerQuery';
 import { SPACING } from '@/theme';
@@ -26,26 +25,16 @@ const FILTERS = ['all', 'draft', 'sent', 'signed', 'declined'] as const;
 
 export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): ReactNode {
   const { t } = useTranslation('documents');
-  const openOverlay = useOverlay();
+  const openPatientPicker = usePatientPicker();
   const { selectOption } = useDialogs();
   const patientsById = usePatientsById();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const query = usePaginatedQuery(documentsQuery, filter === 'all' ? {} : { state: filter });
 
-  async function startDocument(template: TemplateName): Promise<void> {
-    const patient = await openOverlay<Patient>((close) => (
-      <PatientPickerSheet
-        onSelect={close}
-        onDismiss={close}
-        onCreate={() => {
-          close();
-          navigation.navigate('NewPatient', {});
-        }}
-      />
-    ));
-    if (patient) {
-      navigation.navigate('NewDocument', { template, patientId: patient.id });
-    }
+  function startDocument(template: TemplateName): Promise<void> {
+    return openPatientPicker({
+      onSelect: (patient) => navigation.navigate('NewDocument', { template, patientId: patient.id }),
+    });
   }
 
   async function pickTemplate(): Promise<void> {

@@ -13,6 +13,7 @@ import { useSyncClient } from '@/sync/SyncClient';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
 
+import { NoAttendanceNotice } from '../components/prefill/NoAttendanceNotice';
 import { PrefillFields } from '../components/prefill/PrefillFields';
 import { StepProgress } from '../components/StepProgress';
 import { buildPrefillValues, convertToInputs, type PrefillValues } from '../prefillValues';
@@ -73,6 +74,9 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
   const patientQuery = usePatient(patientId);
   if (!query.data || !patientQuery.data) {
     return <FallbackScreen query={query.data ? patientQuery : query} />;
+  }
+  if (query.data.input_names.includes('start_date') && query.data.last_attended_date === null) {
+    return <NoAttendanceNotice patientName={patientQuery.data.name} />;
   }
   return (
     <NewDocumentForm

@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '@/components/forms/PickerField';
-import { useOverlay } from '@/components/overlays/OverlayProvider';
 import { Avatar } from '@/components/ui/Avatar';
 
-import { PatientPickerSheet } from './PatientPickerSheet';
 import { type Patient, usePatientsById } from '../queries';
+import { usePatientPicker } from '../usePatientPicker';
 
 type FormPatientProps<Values extends FieldValues> = {
   control: Control<Values>;
@@ -26,54 +23,23 @@ export function FormPatient<Values extends FieldValues>({
   onSelect,
 }: FormPatientProps<Values>): ReactNode {
   const { t } = useTranslation('patients');
-  const navigation = useNavigation();
-  const openOverlay = useOverlay();
+  const openPatientPicker = usePatientPicker();
   const patientsById = usePatientsById();
   const { field, fieldState } = useController({
     control,
     name,
     rules: { required: !isOptional && t('picker.required') },
   });
-  const [newPatientId, setNewPatientId] = useState('');
   const selectedPatient = patientsById.get(field.value);
-  const newPatient = patientsById.get(newPatientId);
 
-  function selectPatient(patient: Patient | undefined): void {
-    if (patient) {
-      field.onChange(patient.id);
-      onSelect?.(patient);
-    }
-  }
-
-  const selectNewPatient = useEffectEvent(() => selectPatient(newPatient));
-  useEffect(() => selectNewPatient(), [newPatient?.id]);
-
-  function openPatientForm(searchText: string): void {
-    const patientId = randomUUID();
-    setNewPatientId(patientId);
-    navigation.navigate('NewPatient', { patientId, name: /\d/.test(searchText) ? '' : searchText });
-  }
-
-  async function openPicker(): Promise<void> {
-    const patient = await openOverlay<Patient>((close) => (
-      <PatientPickerSheet
-        onSelect={close}
-        onDismiss={close}
-        onCreate={(searchText) => {
-          close();
-          openPatientForm(searchText);
-        }}
-        onClear={
-          isOptional && selectedPatient
-            ? () => {
-                close();
-                field.onChange('');
-              }
-            : undefined
-        }
-      />
-    ));
-    selectPatient(patient);
+  function openPicker(): Promise<void> {
+    return openPatientPicker({
+      onSelect: (patient) => {
+        field.onChange(patient.id);
+        onSelect?.(patient);
+      },
+      onClear: isOptional && selectedPatient ? () => field.onChange('') : undefined,
+    });
   }
 
   return (

@@ -3,7 +3,6 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDateTime } from '@/components/forms/FormDateTime';
-import { Banner } from '@/components/ui/Banner';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
@@ -25,18 +24,14 @@ export function PeriodFields({ form, prefillForm }: PeriodFieldsProps): ReactNod
     form.setValue('end_date', end, { shouldValidate: true });
   }
 
-  if (!firstDate || !lastDate) {
-    return <Banner tone="warning" message={t('period.noSessions')} />;
-  }
-  const presets = [
-    { label: t('period.lastSession'), start: lastDate },
-    { label: t('period.allSessions'), start: firstDate },
-  ];
   return (
     <>
-      {firstDate !== lastDate && (
+      {firstDate !== null && lastDate !== null && firstDate !== lastDate && (
         <Row wraps role="tablist" gap="sm">
-          {presets.map(({ label, start }) => (
+          {[
+            { label: t('period.lastSession'), start: lastDate },
+            { label: t('period.allSessions'), start: firstDate },
+          ].map(({ label, start }) => (
             <Pill
               key={label}
               label={label}

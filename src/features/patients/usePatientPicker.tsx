@@ -1,0 +1,55 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useOverlay } from '@/components/overlays/OverlayProvider';
+
+import { PatientPickerSheet } from './components/PatientPickerSheet';
+import { type Patient, usePatientsById } from './queries';
+
+type PatientPickerOptions = { onSelect: (patient: Patient) => void; onClear?: () => void };
+
+/** Returns a function that opens the picker. A patient who is created from it is selected on the return. */
+export function usePatientPicker(): (options: PatientPickerOptions) => Promise<void> {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const openOverlay = useOverlay();
+  const patientsById = usePatientsById();
+  const [creation, setCreation] = useState<{ patientId: string } & PatientPickerOptions>();
+  const createdPatient = creation && isFocused ? patientsById.get(creation.patientId) : undefined;
+
+  const selectCreatedPatient = useEffectEvent((patient: Patient) => {
+    setCreation(undefined);
+    creation?.onSelect(patient);
+  });
+  useEffect(() => {
+    if (createdPatient) {
+      selectCreatedPatient(createdPatient);
+    }
+  }, [createdPatient]);
+
+  return async ({ onSelect, onClear }) => {
+    const patient = await openOverlay<Patient>((close) => (
+      <PatientPickerSheet
+        onSelect={close}
+        onDismiss={close}
+        onCreate={(searchText) => {
+          const patientId = randomUUID();
+          close();
+          setCreation({ patientId, onSelect });
+          navigation.navigate('NewPatient', { patientId, name: /\d/.test(searchText) ? '' : searchText });
+        }}
+        onClear={
+          onClear &&
+          (() => {
+            close();
+            onClear();
+          })
+        }
+      />
+    ));
+    if (patient) {
+      onSelect(patient);
+    }
+  };
+}
