@@ -11,6 +11,10 @@ export function addDays(date: PlainDate, dayCount: number): PlainDate {
   return dayjs(date).add(dayCount, 'day').format(DATE_PATTERN);
 }
 
+export function countDaysBetween(startDate: PlainDate, endDate: PlainDate): number {
+  return dayjs(endDate).diff(startDate, 'day');
+}
+
 export function getMonth(date: PlainDate): PlainMonth {
   return date.slice(0, 7);
 }

@@ -11,7 +11,7 @@ import { playCommitHaptic } from '@/utils/haptics';
 import { PatientErasureSheet } from './components/PatientErasureSheet';
 import { erasePatientWrite } from './writes';
 
-/** Removes her drafts and refused writes. The name of a patient's draft contains her id. */
+/** Removes the patient's drafts and refused writes. */
 async function removeUnsentWork({ store, outbox }: SyncClient, patientId: string): Promise<void> {
   await removeDraftsOfRow(store, patientId);
   for (const { item } of outbox.state.getState().refusedGroups) {
@@ -21,7 +21,7 @@ async function removeUnsentWork({ store, outbox }: SyncClient, patientId: string
   }
 }
 
-/** Returns a function that warns, erases the patient and leaves her record. It resolves to whether it did. */
+/** Returns a function that warns, erases the patient and leaves the record. It resolves to whether it did. */
 export function usePatientErasure(): (patient: Patient) => Promise<boolean> {
   const { t } = useTranslation('accountData');
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function usePatientErasure(): (patient: Patient) => Promise<boolean> {
     if (!(await openOverlay<boolean>((close) => <PatientErasureSheet patient={patient} onClose={close} />))) {
       return false;
     }
-    // Screens under the record, such as a session, can be hers too.
+    // Screens under the record, such as a session, can show the same patient.
     navigation.dispatch(StackActions.popToTop());
     await removeUnsentWork(client, patient.id);
     await client.outbox.queueWrite(erasePatientWrite, { patientId: patient.id });

@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useAccountCalendar } from '@/sync/useAccount';
 import type { Tone } from '@/theme';
+import { countDaysBetween } from '@/utils/plainDates';
 import { capitalizeText, joinDetails } from '@/utils/text';
 import { useCurrentTime } from '@/utils/useCurrentTime';
 
@@ -41,7 +41,7 @@ export function useLinkDescription(link: PatientLink): LinkDescription {
       detail: capitalizeText(t(`common:delivery.failureReasons.${message.failure_reason || 'unconfirmed'}`)),
     };
   }
-  const dayCount = dayjs(toLocal(link.expires_at).date).diff(currentDate, 'day');
+  const dayCount = countDaysBetween(currentDate, toLocal(link.expires_at).date);
   const delivery = message ? t(`common:delivery.states.${message.state}`) : t('links.shared');
   const detail = joinDetails(delivery, t('links.expiresIn', { count: dayCount }));
   return { label: t('links.open'), icon: 'time-outline', tone: 'info', detail };

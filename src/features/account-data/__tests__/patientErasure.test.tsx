@@ -45,7 +45,7 @@ it('erases the patient on the server', async () => {
   await waitFor(() => expect(server.getBodies(ERASURE_ROUTE)).toHaveLength(1));
 });
 
-it('returns to an agenda without her sessions, even offline', async () => {
+it('returns to an agenda without the sessions of the patient, even offline', async () => {
   const { server } = await openWarning();
   await act(() => server.setConnected(false));
 
@@ -54,11 +54,11 @@ it('returns to an agenda without her sessions, even offline', async () => {
   expect(await screen.findByText('Your agenda starts here')).toBeOnTheScreen();
 });
 
-it('removes only her drafts from the phone', async () => {
+it('removes only the drafts of that patient from the phone', async () => {
   const { services } = await openWarning();
   const store = await EncryptedStore.open(services, 'account-1');
-  await store.writeEntry('drafts', 'formulation/patient-1', { body: 'Hers' });
-  await store.writeEntry('drafts', 'formulation/patient-2', { body: 'Not hers' });
+  await store.writeEntry('drafts', 'formulation/patient-1', { body: 'Erased' });
+  await store.writeEntry('drafts', 'formulation/patient-2', { body: 'Kept' });
 
   await confirmErasure();
   await screen.findByText('Patient erased');

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { SplitTitle } from '@/components/ui/SplitTitle';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
+import { countDaysBetween } from '@/utils/plainDates';
 
 import { useDeadlineFormatter } from '../useDeadlineFormatter';
 
@@ -16,7 +16,7 @@ export function DeletionCountdownCard({ purgeAt }: { purgeAt: string }): ReactNo
   const { t } = useTranslation('accountData');
   const { currentDate, toLocal } = useAccountCalendar();
   const formatDeadline = useDeadlineFormatter();
-  const remainingDayCount = Math.max(dayjs(toLocal(purgeAt).date).diff(currentDate, 'day'), 0);
+  const remainingDayCount = Math.max(countDaysBetween(currentDate, toLocal(purgeAt).date), 0);
   return (
     <Card label={t('deletion.scheduled')} isHighlighted>
       <SplitTitle text={t('deletion.remaining', { count: remainingDayCount })} />

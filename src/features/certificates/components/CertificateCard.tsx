@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { formatDate } from '@/utils/dateFormatting';
+import { countDaysBetween } from '@/utils/plainDates';
 
 const RENEWAL_NOTICE_DAY_COUNT = 30;
 
@@ -22,7 +22,7 @@ export function CertificateCard({ details, isExpired }: CertificateCardProps): R
   const { t } = useTranslation('certificates');
   const { currentDate, toLocal } = useAccountCalendar();
   const expiryDate = toLocal(details.expires_at).date;
-  const remainingDayCount = dayjs(expiryDate).diff(currentDate, 'day');
+  const remainingDayCount = countDaysBetween(currentDate, expiryDate);
   const tone = isExpired ? 'danger' : 'success';
   return (
     <Card gap="md">

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +17,7 @@ import { useAccountCalendar } from '@/sync/useAccount';
 import type { QueryResult } from '@/sync/useServerQuery';
 import { SPACING } from '@/theme';
 import { MINUTE_MS } from '@/utils/instants';
+import { countDaysBetween } from '@/utils/plainDates';
 import { useCurrentTime } from '@/utils/useCurrentTime';
 
 import { ENTITY_APPEARANCES } from '../entityKinds';
@@ -34,7 +34,7 @@ function MeetingCard({ meeting }: { meeting: Meeting }): ReactNode {
   const navigation = useNavigation();
   const { currentDate, formatInstant, toLocal } = useAccountCalendar();
   const { group, label } = useMeetingGroup(meeting);
-  const dayCount = dayjs(toLocal(meeting.date).date).diff(currentDate, 'day');
+  const dayCount = countDaysBetween(currentDate, toLocal(meeting.date).date);
   return (
     <Card isHighlighted onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}>
       <Row wraps gap="xs" justify="space-between">
