@@ -2958,7 +2958,7 @@ paths:
   /patients/{patient_id}/data:
     delete:
       operationId: patients_data_destroy
-      description: Erase the patient and her record. Erasing one that the account
+      description: Erase the patient with the whole record. Erasing one that the account
         does not have succeeds.
       parameters:
       - in: path

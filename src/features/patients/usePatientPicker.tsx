@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useOverlay } from '@/components/overlays/OverlayProvider';
 
@@ -15,18 +15,16 @@ export function usePatientPicker(): (options: PatientPickerOptions) => Promise<v
   const isFocused = useIsFocused();
   const openOverlay = useOverlay();
   const patientsById = usePatientsById();
-  const [creation, setCreation] = useState<{ patientId: string } & PatientPickerOptions>();
-  const createdPatient = creation && isFocused ? patientsById.get(creation.patientId) : undefined;
+  const pendingCreation = useRef<{ patientId: string } & PatientPickerOptions>(undefined);
 
-  const selectCreatedPatient = useEffectEvent((patient: Patient) => {
-    setCreation(undefined);
-    creation?.onSelect(patient);
-  });
   useEffect(() => {
-    if (createdPatient) {
-      selectCreatedPatient(createdPatient);
+    const creation = pendingCreation.current;
+    const createdPatient = creation && patientsById.get(creation.patientId);
+    if (createdPatient && isFocused) {
+      pendingCreation.current = undefined;
+      creation.onSelect(createdPatient);
     }
-  }, [createdPatient]);
+  }, [isFocused, patientsById]);
 
   return async ({ onSelect, onClear }) => {
     const patient = await openOverlay<Patient>((close) => (
@@ -36,7 +34,7 @@ export function usePatientPicker(): (options: PatientPickerOptions) => Promise<v
         onCreate={(searchText) => {
           const patientId = randomUUID();
           close();
-          setCreation({ patientId, onSelect });
+          pendingCreation.current = { patientId, onSelect };
           navigation.navigate('NewPatient', { patientId, name: /\d/.test(searchText) ? '' : searchText });
         }}
         onClear={
