@@ -47,18 +47,25 @@ async function openPhq9Link(page: Page, account: TestAccount, patientId: string)
   return openPatientPage(page, url);
 }
 
-test('the Basic plan shows the lock, and the API refuses a result', async ({ page, request }) => {
+test('the Basic plan shows the lock', async ({ page, request }) => {
   const account = await createAccount(request, { plan: 'basic' });
-  const patient = await account.createPatient();
+  await account.createPatient();
   await openApp(page, account);
 
   await openRecord(page, 'Marina', 'Assessments');
+
+  await expect(getText(page, 'Part of the Performance plan')).toBeVisible();
+});
+
+test('the API refuses a result on the Basic plan', async ({ request }) => {
+  const account = await createAccount(request, { plan: 'basic' });
+  const patient = await account.createPatient();
+
   const response = await request.post('/assessment-results', {
     data: buildResultBody(patient.id),
     headers: { Authorization: `Token ${account.token}` },
   });
 
-  await expect(getText(page, 'Part of the Performance plan')).toBeVisible();
   expect(response.status()).toBe(403);
 });
 

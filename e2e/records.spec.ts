@@ -27,7 +27,7 @@ async function writeNote(page: Page, complaint: string, clinicalDate?: string) {
   await getButton(page, 'Save to the record').click();
 }
 
-test('an anamnesis link fills the record and then says that it was used', async ({ page, account }) => {
+async function submitAnamnesis(page: Page, account: TestAccount) {
   const patient = await account.createPatient();
   await openApp(page, account);
   await openRecord(page, 'Marina');
@@ -43,9 +43,21 @@ test('an anamnesis link fills the record and then says that it was used', async 
   await getButton(patientPage, 'Send my answers').click();
 
   await expect(patientPage.getByRole('heading')).toHaveText('Your answers were sent');
+  return patientPage;
+}
+
+test('the record shows the answers of an anamnesis link', async ({ page, account }) => {
+  await submitAnamnesis(page, account);
+
   await expect(getText(page, 'I cannot sleep before meetings.')).toBeVisible();
   await expect(getText(page, '(11) 98765-4321')).toBeVisible();
+});
+
+test('an answered anamnesis link says that it was used', async ({ page, account }) => {
+  const patientPage = await submitAnamnesis(page, account);
+
   await patientPage.goto(patientPage.url());
+
   await expect(patientPage.getByRole('heading')).toHaveText('This link was already used');
 });
 
@@ -79,6 +91,35 @@ test("saving a started session's note marks it done", async ({ page, account }) 
     .poll(async () => (await account.callApi('GET', `/sessions/${session.id}`)).status)
     .toBe('done');
   await expect(getButton(page, 'Open note')).toBeVisible();
+});
+
+test("a misfiled note is moved to the other patient's record", async ({ page, account }) => {
+  const patient = await account.createPatient();
+  const otherPatient = await account.createPatient({ name: 'Rafael Nogueira' });
+  const note = await createNote(account, { patient: patient.id, complaint: 'Nota alheia' });
+  await openApp(page, account);
+  await openRecord(page, 'Marina Albuquerque');
+  await getButton(page, /Nota alheia/).click();
+
+  await getButton(page, /Move to another patient/).click();
+  await getButton(page, /Rafael Nogueira/).click();
+  await getButton(page, 'Move the note').click();
+
+  await expect
+    .poll(async () => (await account.callApi('GET', `/notes/${note.id}`)).patient)
+    .toBe(otherPatient.id);
+});
+
+test('the history shows a note from another device without a refresh', async ({ page, account }) => {
+  const patient = await account.createPatient();
+  await openApp(page, account);
+  await openRecord(page, 'Marina Albuquerque');
+  await selectTab(page, 'History');
+  await getButton(page, 'Book a session').waitFor();
+
+  await createNote(account, { patient: patient.id, complaint: 'Insônia' });
+
+  await expect(getButton(page, /Note written/)).toBeVisible();
 });
 
 test('a draft survives a restart', async ({ page, account }) => {

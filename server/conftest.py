@@ -12,6 +12,7 @@ from enquadre.accounts.services import issue_device_token
 from enquadre.core import invalidation
 from enquadre.core.account_scope import activate_account_scope
 from test.factories.accounts import AccountFactory
+from test.factories.patients import PatientFactory
 
 pytest_plugins = ["test.clock", "test.message_channel", "test.sefin_stub"]
 
@@ -78,3 +79,8 @@ def contracts_directory():
     if "CONTRACTS_DIR" not in os.environ:
         pytest.skip("CONTRACTS_DIR is not set")
     return Path(os.environ["CONTRACTS_DIR"])
+
+
+@pytest.fixture
+def patient(account):
+    return PatientFactory()

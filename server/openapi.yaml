@@ -2102,8 +2102,8 @@ paths:
   /notes:
     get:
       operationId: notes_list
-      description: Progress notes. A note is corrected by a new revision and is never
-        deleted.
+      description: Progress notes. A note is corrected by a new revision or a move,
+        and is never deleted.
       parameters:
       - name: cursor
         required: false
@@ -2136,8 +2136,8 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: notes_create
-      description: Progress notes. A note is corrected by a new revision and is never
-        deleted.
+      description: Progress notes. A note is corrected by a new revision or a move,
+        and is never deleted.
       tags:
       - notes
       requestBody:
@@ -2164,8 +2164,8 @@ paths:
   /notes/{id}:
     get:
       operationId: notes_retrieve
-      description: Progress notes. A note is corrected by a new revision and is never
-        deleted.
+      description: Progress notes. A note is corrected by a new revision or a move,
+        and is never deleted.
       parameters:
       - in: path
         name: id
@@ -2191,8 +2191,8 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
     put:
       operationId: notes_update
-      description: Progress notes. A note is corrected by a new revision and is never
-        deleted.
+      description: Progress notes. A note is corrected by a new revision or a move,
+        and is never deleted.
       parameters:
       - in: path
         name: id
@@ -2206,6 +2206,36 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/NoteEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /notes/{id}/move:
+    post:
+      operationId: notes_move_create
+      description: Move a note that was written in the wrong patient's record. It
+        loses its session.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteMoveRequest'
         required: true
       security:
       - tokenAuth: []
@@ -7040,6 +7070,14 @@ components:
       - event_kind
       - id
       - occurred_at
+    NoteMoveRequest:
+      type: object
+      properties:
+        patient:
+          type: string
+          format: uuid
+      required:
+      - patient
     NotePeriodRequest:
       type: object
       properties:
@@ -8601,8 +8639,9 @@ components:
           - anamnesis_sent
           - anamnesis_answered
           - export
+          - note_moved
           type: string
-          x-spec-enum-id: 87a6a679885defc6
+          x-spec-enum-id: 106b7c0f9ebd2b0a
       required:
       - event_kind
       - id
@@ -8623,10 +8662,12 @@ components:
             - anamnesis
             - formulation
             - notes
+            - documents
             - transcripts
+            - assessments
             type: string
-            x-spec-enum-id: eab63ce6a0b31ae4
-          maxItems: 4
+            x-spec-enum-id: 9b1721f199703d43
+          maxItems: 6
           minItems: 1
         note_period:
           $ref: '#/components/schemas/NotePeriodRequest'

@@ -30,6 +30,10 @@ test('notes', async ({ page, t, captureScreen, openSeededApp }) => {
   await getButton(page, t('records:notes.edit')).click();
   await captureScreen('records-note-edit');
   await getButton(page, t('actions.close')).click();
+  await getButton(page, new RegExp(t('records:move.action'))).click();
+  await getButton(page, /Rafael/).click();
+  await captureScreen('records-note-move');
+  await getButton(page, t('actions.cancel')).click();
   await getButton(page, t('records:notes.openSession')).click();
   await captureScreen('records-session-last-plan');
 });
@@ -43,6 +47,9 @@ test('other tabs and export', async ({ page, t, captureScreen, openSeededApp }) 
   }
   await getButton(page, t('records:export.open')).click();
   await captureScreen('records-export');
+  await page.getByRole('switch', { name: t('records:export.sections.assessments') }).click();
+  await getText(page, t('records:export.period')).scrollIntoViewIfNeeded();
+  await captureScreen('records-export-restricted');
 });
 
 test('PDF', async ({ page, t, openSeededApp }) => {

@@ -10,6 +10,14 @@ export async function removeDraftsOfRow(store: EncryptedStore, rowId: string): P
   await Promise.all(names.map((name) => store.removeEntry('drafts', name)));
 }
 
+export async function renameDraft(store: EncryptedStore, oldName: string, newName: string): Promise<void> {
+  const values = await store.readEntry('drafts', oldName);
+  if (values !== undefined) {
+    await store.writeEntry('drafts', newName, values);
+    await store.removeEntry('drafts', oldName);
+  }
+}
+
 /** Reads the store again each time the screen gains focus, as it does when an editor closes. */
 export function useDraftNames(): string[] {
   const { store } = useSyncClient();

@@ -22,6 +22,8 @@ def create_invitation(
     *, invitation_id: UUID, patient: Patient, scale_id: str, sends_on_whatsapp: bool
 ) -> AssessmentInvitation:
     """Issue a link to the scale. It replaces the patient's unanswered link to the same scale."""
+    # The lock orders concurrent calls, so that only one link stays open.
+    Patient.objects.select_for_update(no_key=True).filter(id=patient.id).first()
     delete_invitations(get_unanswered_invitations(patient.id).filter(scale_id=scale_id))
     issued_link = issue_link(
         patient=patient, purpose=LinkPurpose.ASSESSMENT, sends_on_whatsapp=sends_on_whatsapp

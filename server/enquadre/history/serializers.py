@@ -6,6 +6,7 @@ from rest_framework import serializers
 from enquadre.core.serializers import MoneyField, PatientQuerySerializer
 from enquadre.documents.models import Template
 from enquadre.history.timeline import Position
+from enquadre.records.models import RecordEventKind
 from enquadre.scheduling.statuses import SessionStatus
 
 
@@ -40,7 +41,7 @@ class NoteEventSerializer(EventSerializer):
 
 
 class RecordEventSerializer(EventSerializer):
-    event_kind = serializers.ChoiceField(["anamnesis_sent", "anamnesis_answered", "export"])
+    event_kind = serializers.ChoiceField(["anamnesis_sent", "anamnesis_answered", *RecordEventKind.values])
 
 
 class AssessmentEventSerializer(EventSerializer):

@@ -15,7 +15,7 @@ from enquadre.assessments.scales import get_scale
 from enquadre.documents.models import Document
 from enquadre.finances.choices import EntryType
 from enquadre.finances.models import FinanceEntry, Payment
-from enquadre.records.models import Anamnesis, ProgressNote, RecordExport
+from enquadre.records.models import Anamnesis, ProgressNote, RecordEvent
 from enquadre.scheduling.models import Session
 
 PAGE_SIZE = 30
@@ -60,7 +60,7 @@ OTHER_EVENT_SOURCES = [
     _select_events(
         ProgressNote.objects.all(), kind=Value("note"), occurred_at=F("created_at"), detail=F("clinical_date")
     ),
-    _select_events(RecordExport.objects.all(), kind=Value("export"), occurred_at=F("created_at")),
+    _select_events(RecordEvent.objects.all(), kind=F("kind"), occurred_at=F("created_at")),
     _select_events(
         AssessmentResult.objects.all(),
         kind=Value("assessment"),

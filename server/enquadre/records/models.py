@@ -87,7 +87,14 @@ class Anamnesis(AccountOwnedModel):
     url: str | None = None
 
 
-class RecordExport(AccountOwnedModel):
-    """The log entry of a generated PDF. The file is not stored."""
+class RecordEventKind(models.TextChoices):
+    EXPORT = "export"
+    # A note left this record. The event names neither the note nor the other patient.
+    NOTE_MOVED = "note_moved"
+
+
+class RecordEvent(AccountOwnedModel):
+    """The log entry of an action that leaves no other row in the patient's record."""
 
     patient = models.ForeignKey(Patient, on_delete=models.CASCADE)
+    kind = models.CharField(max_length=12, choices=RecordEventKind)

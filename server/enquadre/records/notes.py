@@ -3,7 +3,7 @@ from uuid import UUID
 
 from enquadre.core.invalidation import broadcast_invalidation
 from enquadre.patients.models import Patient
-from enquadre.records.models import ProgressNote
+from enquadre.records.models import ProgressNote, RecordEvent, RecordEventKind
 from enquadre.scheduling.models import Session
 
 
@@ -38,3 +38,14 @@ def create_note(
     )
     broadcast_invalidation("notes")
     return note
+
+
+def move_note(note: ProgressNote, *, patient: Patient) -> None:
+    """Move a misfiled note, with its revisions, to the record of `patient`. The caller holds a row lock."""
+    if note.patient_id == patient.id:
+        return
+    RecordEvent.objects.create(patient_id=note.patient_id, kind=RecordEventKind.NOTE_MOVED)
+    note.patient = patient
+    note.session = None
+    note.save(update_fields=["patient", "session"])
+    broadcast_invalidation("notes")

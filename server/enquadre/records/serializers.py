@@ -5,7 +5,6 @@ from rest_framework import serializers
 from enquadre.core.serializers import PatientQuerySerializer
 from enquadre.core.validators import MAX_YEAR, MIN_YEAR, validate_year
 from enquadre.patients.models import Patient
-from enquadre.records.export import RecordSection
 from enquadre.records.models import MAX_TEXT_LENGTH, NOTE_TEXT_FIELDS
 from enquadre.scheduling.models import Session
 
@@ -73,6 +72,10 @@ class NoteWithTranscriptSerializer(ProgressNoteSerializer):
     transcript = serializers.CharField(read_only=True)
 
 
+class NoteMoveSerializer(serializers.Serializer[Any]):
+    patient = serializers.PrimaryKeyRelatedField(queryset=Patient.objects.all())
+
+
 class NoteSearchSerializer(PatientQuerySerializer):
     text = serializers.CharField(max_length=MAX_SEARCH_LENGTH)
     cursor = serializers.IntegerField(min_value=0, max_value=MAX_SEARCH_OFFSET, default=0)
@@ -111,25 +114,3 @@ class FormulationSerializer(RevisionSerializer, FormulationTextSerializer):
 
 class FormulationEditSerializer(EditSerializer, FormulationTextSerializer):
     conflicting_text = FormulationTextSerializer(required=False)
-
-
-class NotePeriodSerializer(serializers.Serializer[Any]):
-    start_date = serializers.DateField(validators=[validate_year])
-    end_date = serializers.DateField(validators=[validate_year], help_text="Inclusive.")
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["end_date"] < attrs["start_date"]:
-            raise serializers.ValidationError(
-                {"end_date": f"end_date must not precede start_date={attrs['start_date']}"},
-                code="period_reversed",
-            )
-        return attrs
-
-
-class RecordExportSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField()
-    patient = serializers.PrimaryKeyRelatedField(queryset=Patient.objects.all())
-    sections = serializers.ListField(
-        child=serializers.ChoiceField(RecordSection.choices), min_length=1, max_length=len(RecordSection)
-    )
-    note_period = NotePeriodSerializer(required=False)

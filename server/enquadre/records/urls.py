@@ -4,7 +4,6 @@ from rest_framework.routers import SimpleRouter
 from enquadre.patient_links.models import LinkPurpose
 from enquadre.patient_links.services import get_link_route
 from enquadre.records.anamnesis.views import AnamnesisPageView, AnamnesisViewSet
-from enquadre.records.views.exports import RecordExportView
 from enquadre.records.views.formulations import FormulationViewSet
 from enquadre.records.views.notes import NoteViewSet
 
@@ -14,7 +13,6 @@ router.register("formulations", FormulationViewSet, basename="formulations")
 router.register("notes", NoteViewSet, basename="notes")
 
 urlpatterns = [
-    path("record-exports", RecordExportView.as_view()),
     path(get_link_route(LinkPurpose.ANAMNESIS), AnamnesisPageView.as_view()),
     *router.urls,
 ]

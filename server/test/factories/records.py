@@ -9,7 +9,8 @@ from enquadre.records.models import (
     FormulationRevision,
     NoteRevision,
     ProgressNote,
-    RecordExport,
+    RecordEvent,
+    RecordEventKind,
 )
 from test.factories.patient_links import PatientLinkFactory
 from test.factories.patients import PatientFactory
@@ -61,8 +62,9 @@ class AnamnesisFactory(factory.django.DjangoModelFactory):
     kind = AnamnesisKind.ADULT
 
 
-class RecordExportFactory(factory.django.DjangoModelFactory):
+class RecordEventFactory(factory.django.DjangoModelFactory):
     class Meta:
-        model = RecordExport
+        model = RecordEvent
 
     patient = factory.SubFactory(PatientFactory)
+    kind = RecordEventKind.EXPORT

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { createStyleHook } from '@/theme';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { SelectionMark } from './SelectionMark';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -21,11 +21,7 @@ export function RadioCard({ isSelected, onSelect, details, children }: RadioCard
     <Touchable role="radio" aria-checked={isSelected} onPress={() => onSelect()}>
       <Card style={isSelected && styles.selected}>
         <Row gap="md">
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isSelected ? 'text' : 'textSecondary'}
-          />
+          <SelectionMark isSelected={isSelected} />
           <Column isFlexible>{children}</Column>
         </Row>
         {details}

@@ -13,25 +13,25 @@ import type { PatientLink } from './queries';
 export type LinkDescription = { label: string; icon: IconName; tone: Tone; detail: string };
 
 export function useLinkDescription(link: PatientLink): LinkDescription {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation(['patientLinks', 'common']);
   const { currentDate, toLocal, formatInstant } = useAccountCalendar();
   const currentTime = useCurrentTime();
   const { message } = link;
 
   if (link.used_at) {
     return {
-      label: t('links.used'),
+      label: t('used'),
       icon: 'checkmark',
       tone: 'success',
       detail: formatInstant(link.used_at),
     };
   }
   if (link.state === 'revoked') {
-    return { label: t('links.revoked'), icon: 'close', tone: 'neutral', detail: t('links.revokedDetail') };
+    return { label: t('revoked'), icon: 'close', tone: 'neutral', detail: t('revokedDetail') };
   }
   if (link.state === 'expired' || Date.parse(link.expires_at) <= currentTime) {
     const detail = formatInstant(link.expires_at);
-    return { label: t('links.expired'), icon: 'hourglass-outline', tone: 'warning', detail };
+    return { label: t('expired'), icon: 'hourglass-outline', tone: 'warning', detail };
   }
   if (message?.state === 'failed' || message?.state === 'unconfirmed') {
     return {
@@ -42,7 +42,7 @@ export function useLinkDescription(link: PatientLink): LinkDescription {
     };
   }
   const dayCount = countDaysBetween(currentDate, toLocal(link.expires_at).date);
-  const delivery = message ? t(`common:delivery.states.${message.state}`) : t('links.shared');
-  const detail = joinDetails(delivery, t('links.expiresIn', { count: dayCount }));
-  return { label: t('links.open'), icon: 'time-outline', tone: 'info', detail };
+  const delivery = message ? t(`common:delivery.states.${message.state}`) : t('shared');
+  const detail = joinDetails(delivery, t('expiresIn', { count: dayCount }));
+  return { label: t('open'), icon: 'time-outline', tone: 'info', detail };
 }

@@ -34,7 +34,7 @@ export function useLinkSending<Arguments extends unknown[] = []>({
   issueLink,
   onSent,
 }: LinkSendingOptions<Arguments>): ServerAction<Arguments> {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation(['patientLinks', 'common']);
   const { selectOption } = useDialogs();
   const { sharing } = useServices();
   const showToast = useToast();
@@ -45,20 +45,20 @@ export function useLinkSending<Arguments extends unknown[] = []>({
     value: true,
     icon: 'logo-whatsapp',
     tone: 'success',
-    label: t('links.whatsApp'),
-    description: t('links.recipient', { name, phone: formatPhone(patient.guardian_phone || patient.phone) }),
+    label: t('whatsApp'),
+    description: t('recipient', { name, phone: formatPhone(patient.guardian_phone || patient.phone) }),
   };
   const shareOption: ListOption<boolean> = {
     value: false,
     icon: 'share-outline',
-    label: t('links.share'),
-    description: t(isWhatsAppAvailable ? 'links.shareHint' : 'common:errors.whatsapp_unavailable'),
+    label: t('share'),
+    description: t(isWhatsAppAvailable ? 'shareHint' : 'common:errors.whatsapp_unavailable'),
   };
 
   return useServerAction(
     async (api, ...args: Arguments) => {
       const sendsOnWhatsApp = await selectOption({
-        title: t('links.question'),
+        title: t('question'),
         options: isWhatsAppAvailable ? [whatsAppOption, shareOption] : [shareOption],
       });
       if (sendsOnWhatsApp === undefined) {
@@ -67,9 +67,9 @@ export function useLinkSending<Arguments extends unknown[] = []>({
       const { url } = await issueLink(api, sendsOnWhatsApp, ...args);
       playCommitHaptic();
       if (sendsOnWhatsApp) {
-        showToast({ message: t('links.queued', { name }) });
+        showToast({ message: t('queued', { name }) });
       } else if (url) {
-        await sharing.shareText(t(`links.messages.${resource}`, { name, url }));
+        await sharing.shareText(t(`messages.${resource}`, { name, url }));
       }
       onSent?.();
     },

@@ -10,7 +10,7 @@ import { NoteConflictScreen } from './screens/NoteConflictScreen';
 import { NoteDetailScreen } from './screens/NoteDetailScreen';
 import { NoteRevisionsScreen } from './screens/NoteRevisionsScreen';
 import { WriteNoteScreen } from './screens/WriteNoteScreen';
-import { createNoteWrite, editFormulationWrite, editNoteWrite } from './writes';
+import { createNoteWrite, editFormulationWrite, editNoteWrite, moveNoteWrite } from './writes';
 
 export const recordsFeature: Feature<RecordRoutes> = {
   screens: {
@@ -24,5 +24,5 @@ export const recordsFeature: Feature<RecordRoutes> = {
     NoteRevisions: { component: NoteRevisionsScreen },
     WriteNote: { component: WriteNoteScreen, isForm: true },
   },
-  writes: [createNoteWrite, editFormulationWrite, editNoteWrite],
+  writes: [createNoteWrite, editFormulationWrite, editNoteWrite, moveNoteWrite],
 };

@@ -4,7 +4,7 @@ import { i18next } from '@/i18n';
 import type { RouteTarget } from '@/routes';
 import type { Tone } from '@/theme';
 import { formatDate } from '@/utils/dateFormatting';
-import { convertToCents, formatCents } from '@/utils/money';
+import { formatAmount } from '@/utils/money';
 import { capitalizeText } from '@/utils/text';
 
 import type { HistoryEvent } from './queries';
@@ -59,9 +59,11 @@ export function describeHistoryEvent(event: HistoryEvent, patientId: string): Ev
       return {
         icon: 'wallet-outline',
         tone: 'success',
-        detail: formatCents(convertToCents(event.detail)),
+        detail: formatAmount(event.detail),
         route: { name: 'Payment', params: { paymentId: event.id } },
       };
+    case 'note_moved':
+      return { icon: 'swap-horizontal', tone: 'neutral' };
     case 'export':
       return { icon: 'share-outline', tone: 'neutral' };
   }

@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/client';
 import { i18next } from '@/i18n';
 import { updateQuery, type WriteDefinition, type WriteDescription } from '@/sync/definitions';
-import { prependRow } from '@/utils/rows';
+import { prependRow, removeRow, updateRow } from '@/utils/rows';
 
 import { formulationQuery, type Note, noteByIdQuery, patientNotesQuery, sessionNotesQuery } from './queries';
 import { formatFieldValue, NOTE_REVISION_FIELD_NAMES, type RevisionMetadata } from './textFields';
@@ -98,6 +98,30 @@ export const editNoteWrite: WriteDefinition<{
   getEditRoute: ({ noteId, edit }, refusedItemId) => ({
     name: 'NoteConflict',
     params: { noteId, localText: edit.conflicting_text ?? edit, refusedItemId },
+  }),
+};
+
+/** The input is the note as it is after the move, so that its new record lists it before it syncs. */
+export const moveNoteWrite: WriteDefinition<Schemas['ProgressNote']> = {
+  kind: 'note.move',
+  resources: ['notes'],
+  send: (api, { id, patient }) =>
+    api.POST('/notes/{id}/move', { params: { path: { id } }, body: { patient } }),
+  getRowIds: ({ id }) => [id],
+  getOptimisticUpdates: (note) => [
+    updateQuery(patientNotesQuery, (notes, patientId) =>
+      patientId === note.patient ? sortNotes(prependRow(notes, note)) : removeRow(notes, note.id),
+    ),
+    updateQuery(noteByIdQuery, (notes, noteId) =>
+      noteId === note.id
+        ? updateRow(prependRow(notes, note), noteId, { patient: note.patient, session: null })
+        : notes,
+    ),
+    updateQuery(sessionNotesQuery, (entries) => entries.filter((entry) => entry.note !== note.id)),
+  ],
+  describeInput: ({ patient }, { getPatientName }) => ({
+    title: i18next.t('records:move.done', { name: getPatientName(patient) }),
+    details: [],
   }),
 };
 

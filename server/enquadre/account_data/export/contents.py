@@ -14,10 +14,10 @@ from enquadre.account_data.export.zip_stream import ArchiveEntry
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.encrypted_files import read_encrypted_file
 from enquadre.documents.models import Document, Template
+from enquadre.history.record_pdf.rendering import render_record_pdf
 from enquadre.invoices.models import Invoice
 from enquadre.invoices.nfse.danfse import render_danfse
 from enquadre.patients.models import Patient
-from enquadre.records.export import render_record_pdf
 
 # Keeps a path under the 260 characters that Windows allows.
 MAX_SLUG_LENGTH = 60

@@ -5,12 +5,6 @@ from django.utils import timezone
 
 from enquadre.accounts.models import Account
 from test.factories.assessments import MILD_PHQ9_ANSWERS
-from test.factories.patients import PatientFactory
-
-
-@pytest.fixture
-def patient(account):
-    return PatientFactory()
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from enquadre.assessments.models import AssessmentResult, RiskFlag
+from test.concurrency import run_concurrently
 from test.factories.assessments import (
     MILD_PHQ9_ANSWERS,
     RISK_PHQ9_ANSWERS,
@@ -94,6 +95,13 @@ def test_new_link_replaces_only_that_of_same_scale(
     post_invitation(scale_id=new_scale_id)
 
     assert client.get(link_url).status_code == expected_status
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_sends_leave_one_invitation(api_client, patient, post_invitation):
+    run_concurrently(post_invitation)
+
+    assert len(list_invitations(api_client, patient)) == 1
 
 
 def test_deleting_invitation_revokes_its_link(client, api_client, post_invitation):

@@ -11,15 +11,10 @@ from test.factories.assessments import AssessmentResultFactory
 from test.factories.documents import DocumentFactory, SignedDocumentFactory
 from test.factories.finances import FinanceEntryFactory, PaymentFactory
 from test.factories.patients import PatientFactory
-from test.factories.records import AnamnesisFactory, ProgressNoteFactory, RecordExportFactory
+from test.factories.records import AnamnesisFactory, ProgressNoteFactory, RecordEventFactory
 from test.factories.scheduling import SessionFactory
 
 pytestmark = pytest.mark.usefixtures("current_time")
-
-
-@pytest.fixture
-def patient(account):
-    return PatientFactory()
 
 
 def get_page(api_client, patient, **query):
@@ -37,7 +32,7 @@ def test_events_of_every_feature_are_merged_newest_first(api_client, patient):
     ProgressNoteFactory(patient=patient, created_at=parse_local_time("2027-01-04 11:00"))
     FinanceEntryFactory(amount=Decimal(220), payment=PaymentFactory(patient=patient, date=date(2027, 1, 4)))
     AssessmentResultFactory(patient=patient, taken_at=parse_local_time("2027-01-05 00:30"))
-    RecordExportFactory(patient=patient)
+    RecordEventFactory(patient=patient)
 
     assert list_details(api_client, patient) == [
         ("export", ""),
@@ -54,6 +49,14 @@ def test_unanswered_anamnesis_is_listed_as_sent(api_client, patient):
     AnamnesisFactory(patient=patient)
 
     assert list_details(api_client, patient) == [("anamnesis_sent", "")]
+
+
+def test_moved_note_is_replaced_by_event_without_detail(api_client, patient):
+    note = ProgressNoteFactory(patient=patient)
+
+    api_client.post(f"/notes/{note.id}/move", {"patient": PatientFactory().id})
+
+    assert list_details(api_client, patient) == [("note_moved", "")]
 
 
 def test_payment_amount_is_sum_of_its_entries(api_client, patient):

@@ -194,10 +194,16 @@ class Migration(migrations.Migration):
             },
         ),
         migrations.CreateModel(
-            name="RecordExport",
+            name="RecordEvent",
             fields=[
                 ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now, editable=False)),
+                (
+                    "kind",
+                    models.CharField(
+                        choices=[("export", "Export"), ("note_moved", "Note Moved")], max_length=12
+                    ),
+                ),
                 (
                     "account",
                     models.ForeignKey(

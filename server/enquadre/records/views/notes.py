@@ -12,13 +12,13 @@ from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import RepeatableCreateMixin
 from enquadre.records import queries, serializers
 from enquadre.records.models import ProgressNote
-from enquadre.records.notes import create_note
+from enquadre.records.notes import create_note, move_note
 from enquadre.records.revisions import save_revision
 from enquadre.records.views.pagination import NotePagination, RevisionPagination, build_revision_page
 
 
 class NoteViewSet(RepeatableCreateMixin[ProgressNote]):
-    """Progress notes. A note is corrected by a new revision and is never deleted."""
+    """Progress notes. A note is corrected by a new revision or a move, and is never deleted."""
 
     queryset = ProgressNote.objects.all()
     serializer_class = serializers.ProgressNoteSerializer
@@ -43,6 +43,14 @@ class NoteViewSet(RepeatableCreateMixin[ProgressNote]):
     def update(self, request: Request, pk: str) -> Response:
         save_revision(self.get_locked_object(), **parse_input(serializers.NoteEditSerializer, request.data))
         self.invalidate_resource()
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(request=serializers.NoteMoveSerializer, responses={204: None})
+    @action(detail=True, methods=["post"], url_path="move")
+    @transaction.atomic
+    def move_note(self, request: Request, pk: str) -> Response:
+        """Move a note that was written in the wrong patient's record. It loses its session."""
+        move_note(self.get_locked_object(), **parse_input(serializers.NoteMoveSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(responses=serializers.NoteRevisionSerializer(many=True))

@@ -30,8 +30,10 @@ it.each([
 });
 
 it.each([
-  [{}, ['anamnesis', 'formulation', 'notes']],
-  [{ Anamnesis: false, Transcripts: true }, ['formulation', 'notes', 'transcripts']],
+  [{}, ['anamnesis', 'formulation', 'notes', 'documents']],
+  [{ Anamnesis: false, Transcripts: true }, ['formulation', 'notes', 'documents', 'transcripts']],
+  [{ Transcripts: true, Notes: false }, ['anamnesis', 'formulation', 'documents']],
+  [{ 'Scale results': true }, ['anamnesis', 'formulation', 'notes', 'documents', 'assessments']],
 ])('requests the sections after switching %j', async (switches, sections) => {
   const { server } = await renderExportScreen();
   for (const [name, value] of Object.entries(switches)) {
@@ -57,11 +59,27 @@ it('requests the chosen period', async () => {
 it('cannot export without a section', async () => {
   await renderExportScreen();
 
-  for (const name of ['Anamnesis', 'Formulation', 'Notes']) {
+  for (const name of ['Anamnesis', 'Formulation', 'Notes', 'Issued documents']) {
     await setSwitch(name, false);
   }
 
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
+});
+
+it.each(['Transcripts', 'Scale results'])('warns when the PDF includes %s', async (name) => {
+  await renderExportScreen();
+
+  await setSwitch(name, true);
+
+  expect(await screen.findByText(/^This PDF includes restricted material/)).toBeOnTheScreen();
+});
+
+it('offers no scale results on the Basic plan', async () => {
+  await renderExportScreen(buildAccount({ plan: 'basic' }));
+
+  await screen.findByRole('switch', { name: 'Transcripts' });
+
+  expect(screen.queryByRole('switch', { name: 'Scale results' })).toBeNull();
 });
 
 it('asks for a missing CRP', async () => {

@@ -27,12 +27,15 @@ const SECTION_ICONS = {
   anamnesis: 'clipboard-outline',
   formulation: 'git-network-outline',
   notes: 'create-outline',
+  documents: 'document-text-outline',
   transcripts: 'mic-outline',
+  assessments: 'pulse',
 } as const;
 const DEFAULT_PERIOD_MONTH_COUNT = 6;
 
 type Section = keyof typeof SECTION_ICONS;
-const SECTIONS = Object.keys(SECTION_ICONS) as Section[];
+
+const RECORD_SECTIONS: Section[] = ['anamnesis', 'formulation', 'notes', 'documents'];
 
 export function ExportRecordScreen({
   navigation,
@@ -40,11 +43,20 @@ export function ExportRecordScreen({
 }: ScreenProps<'ExportRecord'>): ReactNode {
   const { t } = useTranslation('records');
   const name = usePatient(params.patientId).data?.name;
-  const hasRegistration = useAccount().reg_number !== '';
+  const account = useAccount();
+  const restrictedSections: Section[] =
+    account.plan === 'performance' ? ['transcripts', 'assessments'] : ['transcripts'];
   const { currentDate } = useAccountCalendar();
   const { control, getValues } = useForm({
     defaultValues: {
-      sections: { anamnesis: true, formulation: true, notes: true, transcripts: false },
+      sections: {
+        anamnesis: true,
+        formulation: true,
+        notes: true,
+        documents: true,
+        transcripts: false,
+        assessments: false,
+      },
       hasPeriod: false,
       period: {
         start_date: getMonthRange(addMonths(getMonth(currentDate), -DEFAULT_PERIOD_MONTH_COUNT)).startDate,
@@ -54,13 +66,29 @@ export function ExportRecordScreen({
   });
   const [sections, hasPeriod] = useWatch({ control, name: ['sections', 'hasPeriod'] });
   const limitsNotes = sections.notes && hasPeriod;
-  const isEmpty = !sections.anamnesis && !sections.formulation && !sections.notes;
+  const isAvailable = (section: Section): boolean => section !== 'transcripts' || sections.notes;
+  const selectedSections = [...RECORD_SECTIONS, ...restrictedSections].filter(
+    (section) => sections[section] && isAvailable(section),
+  );
+
+  function renderSwitch(section: Section): ReactNode {
+    return (
+      <FormSwitch
+        key={section}
+        control={control}
+        name={`sections.${section}`}
+        label={t(`export.sections.${section}`)}
+        isDisabled={!isAvailable(section)}
+        leading={<IconAvatar icon={SECTION_ICONS[section]} />}
+      />
+    );
+  }
 
   function fetchPdf(api: ApiClient): Promise<SharedFile> {
     const body = {
       id: randomUUID(),
       patient: params.patientId,
-      sections: SECTIONS.filter((section) => sections[section]),
+      sections: selectedSections,
       note_period: limitsNotes ? getValues('period') : undefined,
     };
     return readFile(
@@ -75,26 +103,18 @@ export function ExportRecordScreen({
       <ScreenContent>
         <SyncBanner />
         <Typography color="textSecondary">{t('export.introduction', { name })}</Typography>
-        {!hasRegistration && (
+        {account.reg_number === '' && (
           <Banner
             tone="warning"
             message={t('export.missingCrp')}
             onPress={() => navigation.navigate('Profile')}
           />
         )}
-        <RowGroup label={t('export.sectionsLabel')}>
-          {SECTIONS.map((section) => (
-            <FormSwitch
-              key={section}
-              control={control}
-              name={`sections.${section}`}
-              label={t(`export.sections.${section}`)}
-              description={section === 'transcripts' ? t('export.transcriptsHint') : undefined}
-              isDisabled={section === 'transcripts' && !sections.notes}
-              leading={<IconAvatar icon={SECTION_ICONS[section]} />}
-            />
-          ))}
-        </RowGroup>
+        <RowGroup label={t('export.sectionsLabel')}>{RECORD_SECTIONS.map(renderSwitch)}</RowGroup>
+        <RowGroup label={t('export.restrictedLabel')}>{restrictedSections.map(renderSwitch)}</RowGroup>
+        {selectedSections.some((section) => restrictedSections.includes(section)) && (
+          <Banner tone="warning" icon="eye-off-outline" message={t('export.restrictedWarning')} />
+        )}
         {sections.notes && (
           <RowGroup>
             <FormSwitch
@@ -118,7 +138,7 @@ export function ExportRecordScreen({
         )}
       </ScreenContent>
       <ScreenFooter>
-        <PdfExportButtons fetchPdf={fetchPdf} isDisabled={isEmpty} />
+        <PdfExportButtons fetchPdf={fetchPdf} isDisabled={selectedSections.length === 0} />
       </ScreenFooter>
     </Screen>
   );

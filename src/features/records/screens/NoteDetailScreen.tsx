@@ -31,6 +31,7 @@ import { RevisionsRow } from '../components/RevisionsRow';
 import { getNoteDraftName } from '../draftNames';
 import { getFilledFieldNames } from '../noteTexts';
 import { type Note, noteByIdQuery } from '../queries';
+import { useNoteMove } from '../useNoteMove';
 
 const VIEWS = ['note', 'transcript'] as const;
 
@@ -78,6 +79,7 @@ function NoteLinks({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const { formatInstant } = useAccountCalendar();
+  const moveNote = useNoteMove(note);
   const { session: sessionId } = note;
   const isEdited = note.revision_number > 1;
   return (
@@ -97,6 +99,12 @@ function NoteLinks({ note }: { note: Note }): ReactNode {
           onPress={() => navigation.navigate('SessionDetail', { sessionId })}
         />
       )}
+      <ListRow
+        title={t('move.action')}
+        subtitle={t('move.hint')}
+        leading={<IconAvatar icon="swap-horizontal" />}
+        onPress={moveNote}
+      />
     </RowGroup>
   );
 }

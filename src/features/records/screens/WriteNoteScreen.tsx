@@ -12,7 +12,7 @@ import { useSession } from '@/features/scheduling/useSession';
 import type { ScreenProps } from '@/routes';
 import type { RecordRoutes } from '@/routes/records';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { useOutbox, useRefusedInput } from '@/sync/useOutbox';
+import { useIsPendingSync, useOutbox, useRefusedInput } from '@/sync/useOutbox';
 
 import { NoteFields } from '../components/NoteFields';
 import { RecordEditor } from '../components/RecordEditor';
@@ -75,7 +75,8 @@ function NewNoteEditor({ params, session }: { params: WriteNoteParams; session?:
 /** A draft can outlive its session. It is then saved as a standalone note. */
 function SessionNoteEditor({ params, sessionId }: { params: WriteNoteParams; sessionId: string }): ReactNode {
   const query = useSession(sessionId);
-  if (hasErrorCode(query.error, 'not_found')) {
+  const isPendingSync = useIsPendingSync(sessionId);
+  if (hasErrorCode(query.error, 'not_found') && !isPendingSync) {
     return <NewNoteEditor params={params} />;
   }
   return query.data ? (

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { formatDate, formatRelativeDate } from '@/utils/dateFormatting';
+import { formatDate, formatRelativeDate, formatShortDate } from '@/utils/dateFormatting';
 import { joinDetails } from '@/utils/text';
 
 import { ENTITY_APPEARANCES } from '../entityKinds';
@@ -37,8 +37,9 @@ type CaseRowProps = { supervisionCase: SupervisionCase; onPress: () => void };
 export function CaseRow({ supervisionCase, onPress }: CaseRowProps): ReactNode {
   const { t } = useTranslation('supervision');
   const { id, alias, summary, opinion_count: count } = supervisionCase;
-  const { date } = useAccountCalendar().toLocal(supervisionCase.last_activity_at);
-  const detail = joinDetails(t('cases.opinionCount', { count }), formatDate(date, 'numeric'));
+  const { currentDate, toLocal } = useAccountCalendar();
+  const { date } = toLocal(supervisionCase.last_activity_at);
+  const detail = joinDetails(t('cases.opinionCount', { count }), formatShortDate(date, currentDate));
   return (
     <ListRow
       title={alias}

@@ -11,6 +11,7 @@ export { default as invoices } from './invoices.json';
 export { default as notifications } from './notifications.json';
 export { default as offline } from './offline.json';
 export { default as patientImport } from './patientImport.json';
+export { default as patientLinks } from './patientLinks.json';
 export { default as patientRecord } from './patientRecord.json';
 export { default as patients } from './patients.json';
 export { default as recordings } from './recordings.json';

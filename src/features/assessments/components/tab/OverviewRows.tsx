@@ -5,7 +5,7 @@ import { PendingSyncChip } from '@/components/data/PendingSyncChip';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Patient } from '@/features/patients/queries';
 import { useAccountCalendar } from '@/sync/useAccount';
-import { formatDate } from '@/utils/dateFormatting';
+import { formatShortDate } from '@/utils/dateFormatting';
 import { joinDetails } from '@/utils/text';
 
 import { AssessmentRow } from './AssessmentRow';
@@ -29,7 +29,7 @@ export function OverviewRows({
   onSelectScale,
 }: OverviewRowsProps): ReactNode {
   const { t } = useTranslation('assessments');
-  const { toLocal } = useAccountCalendar();
+  const { currentDate, toLocal } = useAccountCalendar();
   const otherResults = overview.latestResults.filter((result) => result.scale_id !== chartScaleId);
 
   function renderLatestResult(scale: Scale, result: AssessmentScore): ReactElement {
@@ -38,7 +38,7 @@ export function OverviewRows({
         key={scale.id}
         title={scale.short_name}
         subtitle={joinDetails(
-          formatDate(toLocal(result.taken_at).date, 'numeric'),
+          formatShortDate(toLocal(result.taken_at).date, currentDate),
           t('score.withMaximum', { score: result.score, max: scale.max_score }),
         )}
         chip={<BandChip scale={scale} bandId={result.band} />}

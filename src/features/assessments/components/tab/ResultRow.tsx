@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountCalendar } from '@/sync/useAccount';
-import { formatDate } from '@/utils/dateFormatting';
+import { formatShortDate } from '@/utils/dateFormatting';
 import { joinDetails } from '@/utils/text';
 
 import { AssessmentRow } from './AssessmentRow';
@@ -13,11 +13,12 @@ import { BandChip } from '../results/BandChip';
 export function ResultRow({ scale, result }: { scale: Scale; result: AssessmentScore }): ReactNode {
   const { t } = useTranslation('assessments');
   const navigation = useNavigation();
-  const { date } = useAccountCalendar().toLocal(result.taken_at);
+  const { currentDate, toLocal } = useAccountCalendar();
+  const date = formatShortDate(toLocal(result.taken_at).date, currentDate);
   return (
     <AssessmentRow
       title={t('score.withMaximum', { score: result.score, max: scale.max_score })}
-      subtitle={joinDetails(formatDate(date, 'numeric'), t(`sources.${result.source}`))}
+      subtitle={joinDetails(date, t(`sources.${result.source}`))}
       chip={<BandChip scale={scale} bandId={result.band} />}
       onPress={() => navigation.navigate('AssessmentResult', { resultId: result.id })}
     />

@@ -4,13 +4,15 @@ from datetime import date
 
 import pytest
 
-from enquadre.records.export import DEFAULT_SECTIONS, render_record_pdf
-from enquadre.records.models import RecordExport
-from enquadre.records.views import exports
+from enquadre.history.record_pdf import views
+from enquadre.history.record_pdf.rendering import DEFAULT_SECTIONS, render_record_pdf
+from enquadre.records.models import RecordEvent
+from test.factories.assessments import AssessmentResultFactory, RiskFlagFactory
+from test.factories.documents import DocumentFactory
 from test.factories.records import AnamnesisFactory, FormulationFactory, ProgressNoteFactory
 from test.pdf import extract_pdf_text
 
-SECTION_TEXTS = ["Resposta", "Hipótese", "Relato", "Diálogo"]
+SECTION_TEXTS = ["Resposta", "Hipótese", "Relato", "Diálogo", "Declaro", "PHQ-9"]
 
 
 def request_export(api_client, patient, **fields):
@@ -18,8 +20,8 @@ def request_export(api_client, patient, **fields):
     return api_client.post("/record-exports", body)
 
 
-def render_text(patient):
-    return extract_pdf_text(render_record_pdf(patient))
+def render_text(patient, sections=DEFAULT_SECTIONS):
+    return extract_pdf_text(render_record_pdf(patient, sections))
 
 
 @pytest.fixture
@@ -28,6 +30,8 @@ def full_record(patient, current_time):
     AnamnesisFactory(patient=patient, sections=sections, link__used_at=current_time)
     FormulationFactory(patient=patient, body="Hipótese")
     ProgressNoteFactory(patient=patient, content="Relato", transcript="Diálogo", ai_generated=True)
+    DocumentFactory(patient=patient, template="declaration", body="Declaro", sent_at=current_time)
+    AssessmentResultFactory(patient=patient)
 
 
 def test_notes_are_in_clinical_date_order(patient):
@@ -41,20 +45,58 @@ def test_other_patient_is_left_out(patient, current_time):
     ProgressNoteFactory(content="Alheio")
     FormulationFactory(body="Alheio")
     AnamnesisFactory(sections=[{"title": "Alheio", "answers": []}], link__used_at=current_time)
+    DocumentFactory(template="declaration", body="Alheio", sent_at=current_time)
 
     assert "Alheio" not in render_text(patient)
 
 
+def test_scale_result_of_other_patient_is_left_out(patient):
+    AssessmentResultFactory()
+
+    assert "PHQ-9" not in render_text(patient, ["assessments"])
+
+
+def test_draft_document_is_left_out(patient):
+    DocumentFactory(patient=patient, template="declaration", body="Declaro")
+
+    assert "Declaro" not in render_text(patient)
+
+
 @pytest.mark.parametrize(
     "expected_text",
-    ["CRP 06/154321", "Marina Albuquerque", "14 de março de 1992", "1 / 1", "Rascunho feito por IA"],
+    ["8 de 27 · Leve", "em fazer as coisas — Vários dias", "Robert L. Spitzer", "não um diagnóstico"],
+)
+def test_scale_result_has_required_element(patient, expected_text):
+    AssessmentResultFactory(patient=patient)
+
+    assert expected_text in render_text(patient, ["assessments"])
+
+
+def test_risk_flag_has_time_of_its_acknowledgement(patient, current_time):
+    RiskFlagFactory(result__patient=patient, acknowledged_at=current_time)
+
+    assert "Ciência registrada em 11 de janeiro de 2027" in render_text(patient, ["assessments"])
+
+
+@pytest.mark.parametrize(("sections", "expected_status"), [(DEFAULT_SECTIONS, 200), (["assessments"], 403)])
+def test_basic_plan_locks_only_scale_results(api_client, account, patient, sections, expected_status):
+    account.plan = "basic"
+    account.save()
+
+    assert request_export(api_client, patient, sections=sections).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    "expected_text",
+    ["CRP 06/154321", "Marina Albuquerque", "14 de março de 1992", "1 / 2", "Rascunho feito por IA"],
 )
 def test_record_has_required_element(patient, full_record, expected_text):
     assert expected_text in render_text(patient)
 
 
-def test_transcripts_are_left_out_by_default(patient, full_record):
-    assert "Diálogo" not in render_text(patient)
+@pytest.mark.parametrize("text", ["Diálogo", "PHQ-9"], ids=["transcript", "scale result"])
+def test_restricted_section_is_left_out_by_default(patient, full_record, text):
+    assert text not in render_text(patient)
 
 
 @pytest.mark.parametrize(
@@ -64,6 +106,8 @@ def test_transcripts_are_left_out_by_default(patient, full_record):
         (["formulation"], ["Hipótese"]),
         (["notes"], ["Relato"]),
         (["notes", "transcripts"], ["Relato", "Diálogo"]),
+        (["documents"], ["Declaro"]),
+        (["assessments"], ["PHQ-9"]),
     ],
 )
 def test_only_chosen_sections_are_exported(api_client, patient, full_record, sections, expected_texts):
@@ -72,7 +116,7 @@ def test_only_chosen_sections_are_exported(api_client, patient, full_record, sec
     assert [text for text in SECTION_TEXTS if text in pdf_text] == expected_texts
 
 
-def test_period_includes_its_first_and_last_dates(api_client, patient):
+def test_period_is_inclusive(api_client, patient):
     for day in range(1, 5):
         ProgressNoteFactory(patient=patient, clinical_date=date(2027, 1, day), content=f"Dia{day}")
     period = {"start_date": "2027-01-02", "end_date": "2027-01-03"}
@@ -114,11 +158,18 @@ def test_repeated_export_is_logged_once(api_client, patient):
     request_export(api_client, patient, id=export_id)
     request_export(api_client, patient, id=export_id)
 
-    assert RecordExport.objects.get().patient == patient
+    assert RecordEvent.objects.get(kind="export").patient == patient
+
+
+def test_export_is_broadcast(api_client, patient, run_on_commit, invalidated_resources):
+    with run_on_commit():
+        request_export(api_client, patient)
+
+    assert invalidated_resources == {"record-exports"}
 
 
 def test_notes_past_limit_are_refused(api_client, patient, monkeypatch):
-    monkeypatch.setattr(exports, "MAX_NOTES_LENGTH", 1000)
+    monkeypatch.setattr(views, "MAX_NOTES_LENGTH", 1000)
     ProgressNoteFactory.create_batch(2, patient=patient, content="a" * 500)
 
     assert request_export(api_client, patient).json()["code"] == "record_too_large"
