@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from operator import attrgetter
 from textwrap import shorten
 
 from enquadre.core.account_scope import get_active_account
@@ -9,6 +10,7 @@ from enquadre.core.formatting import format_cpf, format_numeric_date
 from enquadre.finances.choices import Category
 from enquadre.finances.models import FinanceEntry, Payment
 from enquadre.patients.models import Patient
+from enquadre.scheduling.statuses import SessionStatus
 
 MAX_RECEIPT_DESCRIPTION_LENGTH = 255
 MAX_NFSE_DESCRIPTION_LENGTH = 2000
@@ -20,14 +22,19 @@ SERVICE_NAMES: dict[str, str] = {
     Category.ASSESSMENT: "Avaliação psicológica",
     Category.SUPERVISION: "Supervisão clínica em psicologia",
 }
+UNATTENDED_STATUSES = {SessionStatus.MISSED, SessionStatus.CANCELLED}
+# Singular and plural.
+SESSION_LABELS = ("sessão", "sessões")
+UNATTENDED_SESSION_LABELS = ("sessão não realizada", "sessões não realizadas")
 
 
 def describe_receipt(payment: Payment) -> str:
-    return _describe_entries(list(payment.entries.all()), max_length=MAX_RECEIPT_DESCRIPTION_LENGTH)
+    text = _describe_entries(list(payment.entries.all()), max_length=MAX_RECEIPT_DESCRIPTION_LENGTH)
+    return shorten(text, MAX_RECEIPT_DESCRIPTION_LENGTH, placeholder="...")
 
 
 def describe_nfse(payments: Sequence[Payment]) -> str:
-    """Describe each patient's sessions under her name, which insurers require for a reimbursement."""
+    """Name each patient before that patient's sessions, as insurers require for a reimbursement."""
     entries_by_patient: dict[Patient | None, list[FinanceEntry]] = defaultdict(list)
     for payment in payments:
         entries_by_patient[payment.patient] += payment.entries.all()
@@ -49,16 +56,28 @@ def _describe_patient(patient: Patient | None) -> str:
 def _describe_entries(entries: Sequence[FinanceEntry], *, max_length: int) -> str:
     """List the session dates or, if they exceed `max_length`, give their count and range."""
     service_names = sorted({SERVICE_NAMES.get(entry.category, DEFAULT_SERVICE_NAME) for entry in entries})
-    services_text = " ".join(f"{name}." for name in [*service_names, *_describe_installments(entries)])
-    account = get_active_account()
-    starts = sorted(entry.session.start for entry in entries if entry.session)
-    dates = [format_numeric_date(account.convert_to_local_date(start)) for start in starts]
-    if not dates:
-        return services_text
-    full_text = f"{services_text} {'Sessão' if len(dates) == 1 else 'Sessões'}: {', '.join(dates)}."
+    services = [*service_names, *_describe_installments(entries)]
+    date_groups = _group_session_dates(entries)
+    date_lists = [f"{label.capitalize()}: {', '.join(dates)}" for label, dates in date_groups]
+    full_text = ". ".join(services + date_lists) + "."
     if len(full_text) <= max_length:
         return full_text
-    return f"{services_text} {len(dates)} sessões, de {dates[0]} a {dates[-1]}."
+    date_ranges = [f"{len(dates)} {label}, de {dates[0]} a {dates[-1]}" for label, dates in date_groups]
+    return ". ".join(services + date_ranges) + "."
+
+
+def _group_session_dates(entries: Sequence[FinanceEntry]) -> list[tuple[str, list[str]]]:
+    """Return labels with their dates. A tax document must not declare an unattended session as held."""
+    convert_to_local_date = get_active_account().convert_to_local_date
+    dates_by_labels: dict[tuple[str, str], list[str]] = {SESSION_LABELS: [], UNATTENDED_SESSION_LABELS: []}
+    for session in sorted((entry.session for entry in entries if entry.session), key=attrgetter("start")):
+        labels = UNATTENDED_SESSION_LABELS if session.status in UNATTENDED_STATUSES else SESSION_LABELS
+        dates_by_labels[labels].append(format_numeric_date(convert_to_local_date(session.start)))
+    return [
+        (singular if len(dates) == 1 else plural, dates)
+        for (singular, plural), dates in dates_by_labels.items()
+        if dates
+    ]
 
 
 def _describe_installments(entries: Sequence[FinanceEntry]) -> list[str]:

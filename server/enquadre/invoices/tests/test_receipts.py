@@ -12,6 +12,7 @@ from enquadre.invoices.tests.payments import (
     PAYER_FIELDS,
     create_payment,
 )
+from enquadre.scheduling.models import Session
 from test.factories.finances import (
     FinanceEntryFactory,
     FinanceSettingsFactory,
@@ -27,12 +28,12 @@ DESCRIPTION_INDEX = 5
 
 @pytest.fixture
 def export_rows(issue_documents, post_action):
-    def export(*payments):
+    def export_payments(*payments):
         issue_documents(payments, "health_receipt")
         content = post_action(f"/receipt-files/{ReceiptFile.objects.get().id}/export").content
         return [line.split(";") for line in content.decode("ascii").splitlines()]
 
-    return export
+    return export_payments
 
 
 @pytest.fixture
@@ -80,6 +81,16 @@ def test_too_many_session_dates_become_range(export_rows):
     [row] = export_rows(create_payment(session_starts=[f"2026-12-{day:02} 10:00" for day in range(1, 25)]))
 
     assert row[DESCRIPTION_INDEX] == "Atendimento psicologico. 24 sessoes, de 01/12/2026 a 24/12/2026."
+
+
+@pytest.mark.parametrize("status", ["missed", "cancelled"])
+def test_unattended_session_is_declared_as_not_held(export_rows, status):
+    payment = create_payment(session_starts=["2026-12-29 10:00", "2027-01-05 10:00"])
+    Session.objects.filter(start__year=2026).update(status=status)
+
+    [row] = export_rows(payment)
+
+    assert row[DESCRIPTION_INDEX].endswith("Sessao: 05/01/2027. Sessao nao realizada: 29/12/2026.")
 
 
 def test_installment_is_described_without_entry_text(export_rows):
@@ -172,7 +183,7 @@ def test_cancelled_receipt_cannot_become_active_again(receipt, report_outcome):
     assert report_outcome(receipt, "issued_elsewhere").status_code == 409
 
 
-def test_nfse_cannot_be_marked_as_cancelled_by_hand(account, report_outcome):
+def test_nfse_from_gateway_refuses_reported_outcome(account, report_outcome):
     assert report_outcome(IssuedNfseFactory(), "cancelled").status_code == 409
 
 
