@@ -8,6 +8,7 @@ from dateutil.relativedelta import relativedelta
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.mail import DeliveryOutcome
 from enquadre.finances.choices import Category, EntryType, PaymentMethod, PixKeyType
+from enquadre.finances.entries import create_entry
 from enquadre.finances.models import FinanceEntry, FinanceSettings, PackageUse, Payment, ReportDelivery
 from enquadre.finances.packages import create_package
 from enquadre.finances.payments import create_payment
@@ -61,6 +62,26 @@ def seed_finances() -> None:
     for patient in Patient.objects.filter(name__in=PACKAGES):
         seed_package(patient)
     save_settlements(build_session_settlements() + build_monthly_settlements(current_month))
+    seed_current_day_entries(account.get_current_date())
+
+
+def seed_current_day_entries(current_date: date) -> None:
+    create_entry(
+        type=EntryType.INCOME,
+        category=Category.TEACHING,
+        description="Palestra na escola",
+        amount=650,
+        due_date=current_date,
+        payment=None,
+    )
+    create_entry(
+        type=EntryType.EXPENSE,
+        category=Category.SUPPLIES,
+        description="Material lúdico",
+        amount=Decimal("134.90"),
+        due_date=current_date,
+        payment={"id": uuid.uuid4(), "date": current_date, "method": PaymentMethod.CARD},
+    )
 
 
 def get_local_date(session: Session) -> date:
@@ -94,7 +115,12 @@ def build_session_settlements() -> list[Settlement]:
         sessions_by_payment[session.patient, get_payment_date(session)].append(session)
     return [
         (
-            Payment(patient=patient, date=day, method=SAME_DAY_METHODS.get(patient.name, PaymentMethod.PIX)),
+            Payment(
+                type=EntryType.INCOME,
+                patient=patient,
+                date=day,
+                method=SAME_DAY_METHODS.get(patient.name, PaymentMethod.PIX),
+            ),
             build_session_entries(paid_sessions),
         )
         for (patient, day), paid_sessions in sessions_by_payment.items()
@@ -122,7 +148,7 @@ def build_monthly_settlements(current_month: date) -> list[Settlement]:
                 due_date=due_date,
                 method=method,
             )
-            settlements.append((Payment(date=due_date, method=method), [entry]))
+            settlements.append((Payment(type=entry_type, date=due_date, method=method), [entry]))
     return settlements
 
 

@@ -44,7 +44,7 @@ def delete_entry(entry: FinanceEntry) -> None:
 
 
 def delete_pending_entries(entries: QuerySet[FinanceEntry]) -> None:
-    """Locking first spares an entry that another request is settling."""
+    """Lock before deleting, so that an entry that another request is settling is kept."""
     if pending_entries := lock_entries(entries.filter(payment=None)):
         FinanceEntry.objects.filter(id__in=[entry.id for entry in pending_entries]).delete()
 

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db import models
 
 from enquadre.core.encryption import EncryptedTextField
@@ -15,6 +17,9 @@ from enquadre.patients.models import Patient
 from enquadre.scheduling.models import Session
 
 OPEN_PACKAGE_CONDITION = models.Q(closed_date__isnull=True, used_session_count__lt=models.F("session_count"))
+MISSING_NFSE_CONDITION = models.Q(has_nfse=False, type=EntryType.INCOME)
+# A receipt names a patient, and only income has one.
+MISSING_RECEIPT_CONDITION = models.Q(has_health_receipt=False, patient__isnull=False)
 
 
 class FinanceSettings(AccountOwnedModel):
@@ -64,8 +69,9 @@ class PackageUse(AccountOwnedModel):
 
 
 class Payment(AccountOwnedModel):
-    """One transfer of money. Its entries have one type and one patient, and their sum is its amount."""
+    """One transfer of money. Its entries have its type and its patient, and their sum is its amount."""
 
+    type = models.CharField(max_length=10, choices=EntryType)
     patient = models.ForeignKey(Patient, on_delete=models.SET_NULL, null=True, db_index=False)
     date = models.DateField()
     method = models.CharField(max_length=10, choices=PaymentMethod)
@@ -78,11 +84,11 @@ class Payment(AccountOwnedModel):
             models.Index(fields=["account", "date"], name="payment_month"),
             models.Index(fields=["patient", "date"], name="payment_patient"),
             models.Index(
-                fields=["account", "-date"], condition=models.Q(has_nfse=False), name="payment_without_nfse"
+                fields=["account", "-date"], condition=MISSING_NFSE_CONDITION, name="payment_without_nfse"
             ),
             models.Index(
                 fields=["account", "-date"],
-                condition=models.Q(has_health_receipt=False),
+                condition=MISSING_RECEIPT_CONDITION,
                 name="payment_without_receipt",
             ),
         ]
@@ -92,16 +98,27 @@ class Payment(AccountOwnedModel):
         return self.has_nfse or self.has_health_receipt
 
 
-class FinanceEntry(AccountOwnedModel):
-    """Income or an expense. It outlives its patient, since settled amounts are tax records."""
+class EntryTerms(AccountOwnedModel):
+    """The fields that the user can edit in any pending entry."""
 
-    type = models.CharField(max_length=10, choices=EntryType)
     amount = models.DecimalField(max_digits=10, decimal_places=2)
     due_date = models.DateField()
-    category = models.CharField(max_length=20, choices=Category)
     description = EncryptedTextField(blank=True, max_length=120)
     # The expected method. Once the entry is settled, the payment's method applies.
     method = models.CharField(max_length=10, choices=PaymentMethod, default=PaymentMethod.PIX)
+
+    class Meta:
+        abstract = True
+
+    def get_terms(self) -> dict[str, Any]:
+        return {name: getattr(self, name) for name in ["amount", "due_date", "description", "method"]}
+
+
+class FinanceEntry(EntryTerms):
+    """Income or an expense. Erasing its patient keeps a settled entry, since that is a tax record."""
+
+    type = models.CharField(max_length=10, choices=EntryType)
+    category = models.CharField(max_length=20, choices=Category)
     patient = models.ForeignKey(Patient, on_delete=models.SET_NULL, null=True, blank=True)
     session = models.OneToOneField(
         Session, on_delete=models.SET_NULL, null=True, related_name="finance_entry"
@@ -125,6 +142,12 @@ class FinanceEntry(AccountOwnedModel):
     @property
     def status(self) -> EntryStatus:
         return EntryStatus.PENDING if self.payment_id is None else SETTLED_STATUSES[self.type]
+
+
+class SuspendedCharge(EntryTerms):
+    """An advance charge that was deleted because its session was not held. Reopening restores it."""
+
+    session = models.OneToOneField(Session, on_delete=models.CASCADE, related_name="+")
 
 
 class ReportDelivery(AccountOwnedModel):

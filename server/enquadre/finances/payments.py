@@ -22,7 +22,7 @@ def create_payment(entries: Sequence[FinanceEntry], values: dict[str, Any]) -> P
     """Settle the locked, pending `entries`. `values` has the payment's id, date and method."""
     try:
         with transaction.atomic():
-            payment = Payment.objects.create(patient_id=entries[0].patient_id, **values)
+            payment = Payment.objects.create(type=entries[0].type, patient_id=entries[0].patient_id, **values)
     except IntegrityError as error:
         raise ConflictError(code="id_in_use", message=f"payment id={values['id']} is in use") from error
     for entry in entries:
@@ -35,13 +35,17 @@ def settle_entries(entry_ids: Collection[UUID], values: dict[str, Any]) -> Payme
     """Settle `entry_ids` with one payment. `values` has its id, date and method."""
     entries = lock_entries(FinanceEntry.objects.filter(id__in=entry_ids))
     if not entries or len(entries) < len(set(entry_ids)):
-        raise ConflictError(code="entry_missing", message="An entry of the payment does not exist")
+        raise ConflictError(
+            code="entry_missing", message=f"An entry of payment={values['id']} does not exist"
+        )
     payment_ids = {entry.payment_id for entry in entries}
     if payment_ids == {values["id"]}:
         # A concurrent replay committed while this one waited for the locks.
         return Payment.objects.get(id=values["id"])
     if payment_ids != {None}:
-        raise ConflictError(code="entry_already_settled", message="An entry already has a payment")
+        raise ConflictError(
+            code="entry_already_settled", message=f"An entry of payment={values['id']} has another payment"
+        )
     if len({(entry.type, entry.patient_id) for entry in entries}) > 1:
         raise RequestError(code="mixed_entries", message="entry_ids must have one type and one patient")
     return create_payment(entries, values)

@@ -1,13 +1,14 @@
 """Writers lock rows in one order, so that they cannot deadlock: sessions, packages, entries, payments."""
 
 from collections import Counter
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import BooleanField, F, Func, Q, QuerySet
+from django.db.models import BooleanField, Count, F, Func, Q, QuerySet, Sum
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.finances.choices import EntryType
@@ -15,6 +16,9 @@ from enquadre.finances.models import OPEN_PACKAGE_CONDITION, FinanceEntry, Packa
 from enquadre.finances.months import get_month_end, get_month_range
 from enquadre.scheduling.models import Session
 from enquadre.scheduling.statuses import OPEN_STATUSES
+
+# The fields of `EntryCountSerializer`.
+ENTRY_COUNT_AGGREGATES = {"entry_count": Count("*"), "categories": ArrayAgg("category", distinct=True)}
 
 
 class EqualsAny(Func):
@@ -39,8 +43,22 @@ def get_settled_entries(month: date) -> QuerySet[FinanceEntry]:
 
 
 def get_month_entries(month: date) -> QuerySet[FinanceEntry]:
-    """The entries that were settled in `month`, and the pending ones that are due in it."""
-    return get_settled_entries(month) | get_pending_entries().filter(due_date__range=get_month_range(month))
+    """The entries settled in `month`, the pending ones due in it, and the pending expenses due before it."""
+    pending_entries = get_pending_entries().filter(
+        Q(due_date__gte=month) | Q(type=EntryType.EXPENSE), due_date__lte=get_month_end(month)
+    )
+    return get_settled_entries(month) | pending_entries
+
+
+def add_entry_totals(payment_rows: Sequence[Any]) -> list[dict[str, Any]]:
+    """Add amount, entry_count and categories to one page of payments. A join would sum the whole history."""
+    entries = FinanceEntry.objects.filter(payment__in=[row["id"] for row in payment_rows])
+    totals = entries.values("payment").annotate(amount=Sum("amount"), **ENTRY_COUNT_AGGREGATES)
+    totals_by_payment_id = {total.pop("payment"): total for total in map(dict, totals)}
+    # A payment that was deleted since its page was read has no entries.
+    return [
+        row | totals_by_payment_id[row["id"]] for row in payment_rows if row["id"] in totals_by_payment_id
+    ]
 
 
 def lock_entries(entries: QuerySet[FinanceEntry]) -> list[FinanceEntry]:
@@ -74,7 +92,7 @@ def find_projected_sessions(month: date, *, field_names: Iterable[str] = ()) -> 
     month_start = account.get_day_start(month)
     next_month_start = account.get_day_start(get_month_end(month) + timedelta(days=1))
     remaining_counts = _count_remaining_package_sessions()
-    # An earlier session that is still open takes its place in the package first.
+    # The open sessions of earlier months use the package first.
     sessions = get_uncharged_sessions().filter(
         Q(start__gte=month_start) | Q(patient__in=list(remaining_counts)), start__lt=next_month_start
     )

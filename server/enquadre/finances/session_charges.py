@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Iterable, Sequence
 from datetime import date
-from typing import Any
+from typing import Any, cast
 
 from django.db.models import F
 
@@ -10,7 +10,7 @@ from enquadre.core.account_scope import get_active_account
 from enquadre.core.errors import ConflictError
 from enquadre.finances.choices import Category, EntryType
 from enquadre.finances.entries import delete_pending_entries
-from enquadre.finances.models import FinanceEntry, Package, PackageUse, Payment
+from enquadre.finances.models import EntryTerms, FinanceEntry, Package, PackageUse, Payment, SuspendedCharge
 from enquadre.finances.months import get_month_end
 from enquadre.finances.payments import settle_entries
 from enquadre.finances.queries import (
@@ -20,6 +20,7 @@ from enquadre.finances.queries import (
     lock_entries,
 )
 from enquadre.scheduling.models import Session
+from enquadre.scheduling.statuses import OPEN_STATUSES
 
 
 def charge_closed_session(session: Session) -> None:
@@ -56,29 +57,38 @@ def settle_session(session: Session, payment_values: dict[str, Any]) -> Payment:
 
 
 def waive_session_charge(session: Session) -> None:
-    """Give back the package use, or delete the pending entry. Received money stays."""
+    """Release the package use, or delete the pending entry. Received money stays."""
     _release_package_uses([session])
     delete_pending_session_entries([session])
 
 
 def reverse_closing_charges(sessions: Sequence[Session]) -> None:
-    """Reverse what closing `sessions` charged. Advance charges and received money stay."""
+    """Restore the charges that `sessions` had before they were closed. Received money stays."""
     _release_package_uses(sessions)
     delete_pending_entries(FinanceEntry.objects.filter(session__in=sessions, is_advance_charge=False))
+    _restore_suspended_charges(sessions)
 
 
 def delete_pending_session_entries(sessions: Sequence[Session]) -> None:
-    delete_pending_entries(FinanceEntry.objects.filter(session__in=sessions))
+    """Delete the pending entries, and keep a `SuspendedCharge` for each closed session's advance charge."""
+    entries = get_pending_entries().filter(session__in=sessions)
+    closed_session_ids = {session.id for session in sessions if not session.is_open}
+    SuspendedCharge.objects.bulk_create(
+        SuspendedCharge(session_id=entry.session_id, **entry.get_terms())
+        for entry in lock_entries(entries)
+        if entry.is_advance_charge and entry.session_id in closed_session_ids
+    )
+    delete_pending_entries(entries)
 
 
 def update_advance_charges(sessions: Iterable[Session], *, changed_fields: Collection[str]) -> None:
-    """Copy a changed price or start of the saved `sessions` to the pending entries of the open ones."""
-    open_sessions = [session for session in sessions if session.is_open]
-    entries = lock_entries(get_pending_entries().filter(session__in=open_sessions))
-    entries_by_session_id = {entry.session_id: entry for entry in entries}
-    for session in open_sessions:
-        if entry := entries_by_session_id.get(session.id):
-            _copy_session_changes(session, entry, changed_fields)
+    """Copy a changed price or start to each open session's pending entry, and to each suspended charge."""
+    session_ids = [session.id for session in sessions]
+    entries = get_pending_entries().filter(session__in=session_ids, session__status__in=OPEN_STATUSES)
+    for entry in lock_entries(entries.select_related("session")):
+        _copy_session_changes(cast(Session, entry.session), entry, changed_fields)
+    for charge in SuspendedCharge.objects.filter(session__in=session_ids).select_related("session"):
+        _copy_session_changes(charge.session, charge, changed_fields)
 
 
 def find_session_package(session: Session) -> Package | None:
@@ -95,13 +105,8 @@ def get_session_due_date(session: Session) -> date:
 
 def build_session_entries(sessions: Iterable[Session]) -> list[FinanceEntry]:
     return [
-        FinanceEntry(
-            # The device knows this id, so it can settle a charge that is still queued.
-            id=session.id,
-            session=session,
-            patient_id=session.patient_id,
-            type=EntryType.INCOME,
-            category=Category.SESSION,
+        _build_entry(
+            session,
             amount=session.price,
             due_date=get_session_due_date(session),
             is_advance_charge=session.is_open,
@@ -111,19 +116,41 @@ def build_session_entries(sessions: Iterable[Session]) -> list[FinanceEntry]:
     ]
 
 
+def _build_entry(session: Session, **values: Any) -> FinanceEntry:
+    return FinanceEntry(
+        # The device knows this id, so it can settle a charge that is still queued.
+        id=session.id,
+        session=session,
+        patient_id=session.patient_id,
+        type=EntryType.INCOME,
+        category=Category.SESSION,
+        **values,
+    )
+
+
 def _create_missing_entries(sessions: Iterable[Session]) -> None:
     FinanceEntry.objects.bulk_create(build_session_entries(sessions), ignore_conflicts=True)
 
 
-def _copy_session_changes(session: Session, entry: FinanceEntry, changed_fields: Collection[str]) -> None:
+def _restore_suspended_charges(sessions: Sequence[Session]) -> None:
+    charges = SuspendedCharge.objects.filter(session__in=sessions).select_related("session")
+    entries = [
+        _build_entry(charge.session, is_advance_charge=True, **charge.get_terms()) for charge in charges
+    ]
+    # A session that was paid while it was closed keeps that entry.
+    FinanceEntry.objects.bulk_create(entries, ignore_conflicts=True)
+    charges.delete()
+
+
+def _copy_session_changes(session: Session, charge: EntryTerms, changed_fields: Collection[str]) -> None:
     if session.price is None:
-        entry.delete()
+        charge.delete()
         return
     if "price" in changed_fields:
-        entry.amount = session.price
+        charge.amount = session.price
     if "start" in changed_fields:
-        entry.due_date = get_session_due_date(session)
-    entry.save(update_fields=["amount", "due_date"])
+        charge.due_date = get_session_due_date(session)
+    charge.save(update_fields=["amount", "due_date"])
 
 
 def _has_package_use(session: Session) -> bool:

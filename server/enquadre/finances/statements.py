@@ -1,4 +1,4 @@
-"""The statement of paid sessions that a patient hands to her health insurer."""
+"""The statement of paid sessions that a health insurer requires for a reimbursement."""
 
 from collections.abc import Sequence
 from datetime import date

@@ -59,5 +59,5 @@ def _add_pending_entries(summary: MonthSummary, month: date) -> None:
                 summary.overdue_amount += amount
             elif due_date > month_end:
                 summary.later_months_amount += amount
-        elif month <= due_date <= month_end:
+        elif due_date <= month_end:
             summary.pending_expense_amount += amount

@@ -64,7 +64,7 @@ class ReceiptFile(AccountOwnedModel):
 
 
 class Invoice(AccountOwnedModel):
-    """An NFS-e or a health receipt. It copies its values from the records, and outlives the patient."""
+    """An NFS-e or a health receipt. It copies its values from the records; erasing the patient keeps it."""
 
     kind = models.CharField(max_length=20, choices=InvoiceKind)
     state = models.CharField(max_length=20, choices=InvoiceState, default=InvoiceState.QUEUED)

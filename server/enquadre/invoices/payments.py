@@ -5,11 +5,10 @@ from functools import reduce
 from operator import or_
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Q, QuerySet
 
 from enquadre.core.invalidation import broadcast_invalidation
-from enquadre.finances.choices import EntryType
-from enquadre.finances.models import FinanceEntry, Payment
+from enquadre.finances.models import MISSING_NFSE_CONDITION, MISSING_RECEIPT_CONDITION, Payment
 from enquadre.finances.resources import FINANCE_RESOURCES
 from enquadre.invoices.choices import InvoiceKind
 
@@ -17,16 +16,14 @@ MAX_PAYMENT_COUNT = 5000
 
 FLAG_NAMES: dict[str, str] = {InvoiceKind.NFSE: "has_nfse", InvoiceKind.HEALTH_RECEIPT: "has_health_receipt"}
 UNCOVERED_CONDITIONS: dict[str, Q] = {
-    InvoiceKind.NFSE: Q(has_nfse=False),
-    # A receipt names a patient, so other income never lacks one.
-    InvoiceKind.HEALTH_RECEIPT: Q(has_health_receipt=False, patient__isnull=False),
+    InvoiceKind.NFSE: MISSING_NFSE_CONDITION,
+    InvoiceKind.HEALTH_RECEIPT: MISSING_RECEIPT_CONDITION,
 }
 
 
 def get_uncovered_payments(kinds: Iterable[str]) -> QuerySet[Payment]:
     """Return the received income that lacks an active document of any of `kinds`."""
-    payments = Payment.objects.filter(reduce(or_, (UNCOVERED_CONDITIONS[kind] for kind in kinds)))
-    return payments.filter(Exists(FinanceEntry.objects.filter(payment=OuterRef("pk"), type=EntryType.INCOME)))
+    return Payment.objects.filter(reduce(or_, (UNCOVERED_CONDITIONS[kind] for kind in kinds)))
 
 
 def lock_payments(payment_ids: Iterable[UUID]) -> list[UUID]:

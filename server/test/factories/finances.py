@@ -5,7 +5,14 @@ import factory
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.mail import DeliveryOutcome
 from enquadre.finances.choices import Category, EntryType, PaymentMethod, PixKeyType
-from enquadre.finances.models import FinanceEntry, FinanceSettings, Package, Payment, ReportDelivery
+from enquadre.finances.models import (
+    FinanceEntry,
+    FinanceSettings,
+    Package,
+    Payment,
+    ReportDelivery,
+    SuspendedCharge,
+)
 from test.factories.patients import PatientFactory
 from test.factories.scheduling import SessionFactory
 
@@ -41,6 +48,7 @@ class PaymentFactory(factory.django.DjangoModelFactory):
     class Meta:
         model = Payment
 
+    type = EntryType.INCOME
     patient = factory.SubFactory(PatientFactory)
     date = factory.LazyFunction(get_current_date)
     method = PaymentMethod.PIX
@@ -67,7 +75,18 @@ class FinanceEntryFactory(factory.django.DjangoModelFactory):
 
 
 class SettledEntryFactory(FinanceEntryFactory):
-    payment = factory.SubFactory(PaymentFactory, patient=factory.SelfAttribute("..patient"))
+    payment = factory.SubFactory(
+        PaymentFactory, type=factory.SelfAttribute("..type"), patient=factory.SelfAttribute("..patient")
+    )
+
+
+class SuspendedChargeFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = SuspendedCharge
+
+    session = factory.SubFactory(SessionFactory, status="cancelled")
+    amount = Decimal("200.00")
+    due_date = factory.LazyFunction(get_current_date)
 
 
 class ReportDeliveryFactory(factory.django.DjangoModelFactory):

@@ -9,6 +9,7 @@ from enquadre.core.validators import validate_year
 from enquadre.finances.choices import (
     CATEGORIES_BY_TYPE,
     SETTLED_STATUSES,
+    Category,
     EntryStatus,
     EntryType,
     PaymentMethod,
@@ -30,6 +31,13 @@ OWN_FIELDS = [
     "package",
     "installment_number",
 ]
+
+
+class EntryCountSerializer(serializers.Serializer[Any]):
+    entry_count = serializers.IntegerField()
+    categories = serializers.ListField(
+        child=serializers.ChoiceField(Category.choices), help_text="The entries' distinct categories."
+    )
 
 
 class EntryPaymentSerializer(serializers.Serializer[Any]):

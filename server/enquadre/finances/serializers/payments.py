@@ -3,7 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from enquadre.core.serializers import AccountOwnedSerializer
+from enquadre.finances.choices import PaymentMethod
 from enquadre.finances.models import Payment
+from enquadre.finances.serializers.entries import EntryCountSerializer
 from enquadre.finances.serializers.fields import TotalField, validate_payment_date
 
 MAX_PAYMENT_ENTRY_COUNT = 1000
@@ -40,13 +42,11 @@ class NewPaymentSerializer(AccountOwnedSerializer[Payment]):
         return attrs
 
 
-class PatientPaymentSerializer(serializers.ModelSerializer[Payment]):
+class PatientPaymentSerializer(EntryCountSerializer):
+    id = serializers.UUIDField()
+    date = serializers.DateField()
+    method = serializers.ChoiceField(PaymentMethod.choices)
     amount = TotalField()
-    entry_count = serializers.IntegerField()
-
-    class Meta:
-        model = Payment
-        fields = ["id", "date", "method", "amount", "entry_count"]
 
 
 class StatementQuerySerializer(serializers.Serializer[Any]):

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from enquadre.core.serializers import MoneyField
+from enquadre.finances.serializers.entries import EntryCountSerializer
 from enquadre.finances.serializers.fields import TotalField
 
 
@@ -15,7 +16,7 @@ class FinanceSummarySerializer(serializers.Serializer[Any]):
     open_session_amount = TotalField(help_text="The month's open sessions with no entry and no package.")
     projected_amount = TotalField(help_text="Received, plus receivable, plus open sessions.")
     paid_expense_amount = TotalField()
-    pending_expense_amount = TotalField(help_text="Pending expenses that are due in the month.")
+    pending_expense_amount = TotalField(help_text="Pending expenses that are due by the month's end.")
     balance = TotalField(help_text="Received, minus paid expenses.")
 
 
@@ -26,8 +27,7 @@ class ProjectedSessionSerializer(serializers.Serializer[Any]):
     price = MoneyField()
 
 
-class PatientBalanceSerializer(serializers.Serializer[Any]):
+class PatientBalanceSerializer(EntryCountSerializer):
     patient = serializers.UUIDField(allow_null=True)
     owed_amount = TotalField()
     overdue_amount = TotalField()
-    entry_count = serializers.IntegerField()

@@ -58,6 +58,59 @@ def test_cancelling_deletes_the_advance_charge(api_client, charged_sessions):
     assert list_charged_sessions() == charged_sessions[1:]
 
 
+def test_undoing_a_cancellation_restores_the_edited_advance_charge(api_client, charged_sessions):
+    session = charged_sessions[0]
+    changes = {"amount": "150.00", "due_date": "2027-01-20", "description": "Desconto", "method": "cash"}
+    expected_entry = api_client.patch(f"/finance-entries/{session.id}", changes).json()
+    change_status(api_client, session, "cancelled")
+
+    reopen_session(api_client, session)
+
+    assert api_client.get(f"/finance-entries/{session.id}").json() == expected_entry
+
+
+@pytest.mark.parametrize("status", ["missed", "cancelled"])
+def test_reopening_restores_an_advance_charge_that_was_waived(api_client, charged_sessions, status):
+    change_status(api_client, charged_sessions[0], status)
+    api_client.delete(f"/session-charges/{charged_sessions[0].id}")
+
+    reopen_session(api_client, charged_sessions[0])
+
+    assert list_charged_sessions() == charged_sessions
+
+
+def test_reopening_keeps_the_payment_of_a_late_cancellation(api_client, charged_sessions):
+    session = charged_sessions[0]
+    change_status(api_client, session, "cancelled")
+    charge_sessions(api_client, session)
+    post_payment(api_client, session.finance_entry)
+
+    reopen_session(api_client, session)
+
+    assert FinanceEntry.objects.get(session=session).status == "received"
+
+
+def test_restored_charge_that_was_deleted_is_not_restored_again(api_client, charged_sessions):
+    session = charged_sessions[0]
+    change_status(api_client, session, "cancelled")
+    reopen_session(api_client, session)
+    api_client.delete(f"/finance-entries/{session.id}")
+    change_status(api_client, session, "cancelled")
+
+    reopen_session(api_client, session)
+
+    assert list_charged_sessions() == charged_sessions[1:]
+
+
+def test_restored_charge_has_the_price_set_while_it_was_cancelled(api_client, charged_sessions):
+    change_status(api_client, charged_sessions[1], "cancelled")
+    api_client.patch(f"/sessions/{charged_sessions[0].id}", {"price": "250.00", "includes_following": True})
+
+    reopen_session(api_client, charged_sessions[1])
+
+    assert list_amounts() == [Decimal(250)] * 3
+
+
 def test_cancelling_following_sessions_deletes_their_charges(api_client, charged_sessions):
     change_status(api_client, charged_sessions[1], "cancelled", includes_following=True)
 

@@ -10,6 +10,8 @@ from test.database import read_raw_row
 from test.factories.finances import FinanceEntryFactory, PackageFactory, PaymentFactory, SettledEntryFactory
 from test.factories.patients import PatientFactory
 
+FIRST_QUARTER = ["2027-01", "2027-02", "2027-03"]
+
 
 def build_body(**overrides):
     return {
@@ -109,10 +111,16 @@ def test_settled_entry_is_listed_in_the_month_of_its_payment(api_client):
     assert [list_month_ids(api_client, month) for month in ["2026-12", "2027-01"]] == [set(), {str(entry.id)}]
 
 
-def test_pending_entry_is_listed_in_the_month_it_is_due(api_client):
-    entry = FinanceEntryFactory(due_date=date(2027, 2, 28))
+def test_pending_income_is_listed_only_in_the_month_it_is_due(api_client):
+    FinanceEntryFactory(due_date=date(2027, 2, 28))
 
-    assert [list_month_ids(api_client, month) for month in ["2027-01", "2027-02"]] == [set(), {str(entry.id)}]
+    assert [month for month in FIRST_QUARTER if list_month_ids(api_client, month)] == ["2027-02"]
+
+
+def test_pending_expense_is_listed_from_the_month_it_is_due(api_client):
+    FinanceEntryFactory(is_expense=True, due_date=date(2027, 2, 28))
+
+    assert [month for month in FIRST_QUARTER if list_month_ids(api_client, month)] == ["2027-02", "2027-03"]
 
 
 @pytest.mark.parametrize(

@@ -29,7 +29,14 @@ def test_entries_settled_together_are_one_payment(api_client, entries):
     payment_id = post_payment(api_client, *entries).json()["id"]
 
     assert api_client.get("/payments", {"patient": entries[0].patient_id}).json()["results"] == [
-        {"id": payment_id, "date": "2027-01-10", "method": "pix", "amount": "600.00", "entry_count": 3}
+        {
+            "id": payment_id,
+            "date": "2027-01-10",
+            "method": "pix",
+            "amount": "600.00",
+            "entry_count": 3,
+            "categories": ["session"],
+        }
     ]
 
 

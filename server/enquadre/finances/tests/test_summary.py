@@ -72,11 +72,12 @@ def test_balance_is_received_minus_paid_expenses(api_client):
     assert get_summary(api_client)["balance"] == "-1200.00"
 
 
-def test_pending_expenses_are_those_due_in_the_month(api_client):
+def test_pending_expenses_are_those_due_by_the_end_of_the_month(api_client):
+    FinanceEntryFactory(amount=400, is_expense=True, due_date=date(2026, 12, 5))
     FinanceEntryFactory(amount=90, is_expense=True)
     FinanceEntryFactory(amount=7, is_expense=True, due_date=date(2027, 2, 1))
 
-    assert get_summary(api_client)["pending_expense_amount"] == "90.00"
+    assert get_summary(api_client)["pending_expense_amount"] == "490.00"
 
 
 @pytest.mark.parametrize(
@@ -140,7 +141,7 @@ def test_other_accounts_money_is_not_counted(api_client, other_account):
 def test_patient_balances_list_the_most_overdue_first(api_client):
     punctual_patient = FinanceEntryFactory(amount=900).patient
     late_patient = FinanceEntryFactory(amount=200, due_date=date(2026, 12, 31)).patient
-    FinanceEntryFactory(amount=50, patient=late_patient)
+    FinanceEntryFactory(amount=50, patient=late_patient, category="assessment")
 
     assert api_client.get("/finance-summary/patients").json() == [
         {
@@ -148,12 +149,14 @@ def test_patient_balances_list_the_most_overdue_first(api_client):
             "owed_amount": "250.00",
             "overdue_amount": "200.00",
             "entry_count": 2,
+            "categories": ["assessment", "session"],
         },
         {
             "patient": str(punctual_patient.id),
             "owed_amount": "900.00",
             "overdue_amount": "0.00",
             "entry_count": 1,
+            "categories": ["session"],
         },
     ]
 

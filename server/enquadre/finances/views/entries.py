@@ -44,7 +44,7 @@ class FinanceEntryViewSet(
 
     @extend_schema(parameters=[MonthQuerySerializer])
     def list(self, request: Request) -> Response:
-        """The entries that were settled in `month`, and the pending ones that are due in it."""
+        """The entries settled in `month`, the pending ones due in it, and earlier pending expenses."""
         return Response(serialize_entries(get_month_entries(parse_month(request))))
 
     @extend_schema(responses=FinanceEntrySerializer(many=True))

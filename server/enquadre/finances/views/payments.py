@@ -1,6 +1,5 @@
 from typing import cast
 
-from django.db.models import Count, OuterRef, Sum
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -14,9 +13,10 @@ from enquadre.core.downloads import PDF_MEDIA_TYPE, build_download_response, des
 from enquadre.core.pagination import NewestFirstPagination
 from enquadre.core.serializers import PatientQuerySerializer, parse_input
 from enquadre.core.views import PartialUpdateMixin, RepeatableCreateMixin, RepeatableDestroyMixin
-from enquadre.finances.models import FinanceEntry, Payment
+from enquadre.finances.models import Payment
 from enquadre.finances.months import get_month_range
 from enquadre.finances.payments import settle_entries, undo_payment, update_payment
+from enquadre.finances.queries import add_entry_totals
 from enquadre.finances.resources import publish_finance_changes
 from enquadre.finances.serializers.entries import FinanceEntrySerializer, serialize_entries
 from enquadre.finances.serializers.payments import (
@@ -49,16 +49,8 @@ class PaymentViewSet(
     def list(self, request: Request) -> Response:
         """The payments of one patient, newest first."""
         payments = self.get_queryset().filter(**parse_input(PatientQuerySerializer, request.query_params))
-        # Subqueries are evaluated only for the rows of the page; a join would sum the whole history.
-        entries = FinanceEntry.objects.filter(payment=OuterRef("id")).values("payment")
-        rows = payments.values(
-            "id",
-            "date",
-            "method",
-            amount=entries.annotate(total=Sum("amount")).values("total"),
-            entry_count=entries.annotate(total=Count("*")).values("total"),
-        )
-        return self.get_paginated_response(self.paginate_queryset(rows))
+        rows = self.paginate_queryset(payments.values("id", "date", "method"))
+        return self.get_paginated_response(add_entry_totals(rows or []))
 
     @extend_schema(responses=FinanceEntrySerializer(many=True))
     @action(detail=True, url_path="entries", pagination_class=None)

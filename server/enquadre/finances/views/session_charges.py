@@ -1,8 +1,6 @@
-from typing import Any
-
 from django.db import transaction
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -10,22 +8,12 @@ from enquadre.core.serializers import parse_input
 from enquadre.core.views import RepeatableDestroyMixin
 from enquadre.finances.models import FinanceEntry
 from enquadre.finances.resources import publish_finance_changes
-from enquadre.finances.serializers.entries import FinanceEntrySerializer, serialize_entries
+from enquadre.finances.serializers.entries import serialize_entries
 from enquadre.finances.serializers.packages import PackageSerializer
+from enquadre.finances.serializers.session_charges import NewSessionChargesSerializer, SessionChargeSerializer
 from enquadre.finances.session_charges import charge_sessions, find_session_package, waive_session_charge
 from enquadre.scheduling.models import Session
 from enquadre.scheduling.queries import lock_sessions
-
-MAX_CHARGED_SESSION_COUNT = 100
-
-
-class NewSessionChargesSerializer(serializers.Serializer[Any]):
-    session_ids = serializers.ListField(child=serializers.UUIDField(), max_length=MAX_CHARGED_SESSION_COUNT)
-
-
-class SessionChargeSerializer(serializers.Serializer[Any]):
-    entry = FinanceEntrySerializer(allow_null=True)
-    package = PackageSerializer(allow_null=True, help_text="For an open session, the package that covers it.")
 
 
 class SessionChargeViewSet(RepeatableDestroyMixin[Session]):

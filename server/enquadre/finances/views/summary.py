@@ -1,11 +1,11 @@
-from django.db.models import Count, Q, Sum
+from django.db.models import Q, Sum
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.views import AccountScopedView
-from enquadre.finances.queries import find_projected_sessions, get_receivable_entries
+from enquadre.finances.queries import ENTRY_COUNT_AGGREGATES, find_projected_sessions, get_receivable_entries
 from enquadre.finances.serializers.fields import MonthQuerySerializer, parse_month
 from enquadre.finances.serializers.summary import (
     FinanceSummarySerializer,
@@ -40,7 +40,7 @@ class PatientBalanceListView(AccountScopedView):
             .annotate(
                 owed_amount=Sum("amount"),
                 overdue_amount=Sum("amount", filter=is_overdue, default=ZERO),
-                entry_count=Count("*"),
+                **ENTRY_COUNT_AGGREGATES,
             )
         )
         return Response(list(balances.order_by("-overdue_amount", "-owed_amount", "patient")))

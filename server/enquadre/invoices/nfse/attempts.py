@@ -42,7 +42,7 @@ def claim_invoice(invoice_id: UUID, *, attempt_count: int) -> Invoice | None:
 
 
 @contextmanager
-def hold_claim(invoice: Invoice) -> Iterator[None]:
+def lock_claimed_invoice(invoice: Invoice) -> Iterator[None]:
     """Open a transaction that locks the invoice, or raise `ClaimLostError`."""
     claimed_invoice = Invoice.objects.filter(
         id=invoice.id, attempt_count=invoice.attempt_count, next_attempt_at=invoice.next_attempt_at
@@ -54,7 +54,7 @@ def hold_claim(invoice: Invoice) -> Iterator[None]:
 
 
 def finish_request(invoice: Invoice, **fields: Any) -> None:
-    with hold_claim(invoice):
+    with lock_claimed_invoice(invoice):
         update_invoice(invoice, request_xml="", next_attempt_at=None, **fields)
 
 
@@ -71,7 +71,7 @@ def refuse_request(invoice: Invoice, reason: ErrorReason, *, detail: str = "") -
 
 def postpone_request(invoice: Invoice, reason: ErrorReason) -> None:
     delay = RETRY_DELAYS[min(invoice.attempt_count, len(RETRY_DELAYS)) - 1]
-    with hold_claim(invoice):
+    with lock_claimed_invoice(invoice):
         update_invoice(invoice, error_reason=reason, next_attempt_at=timezone.now() + delay)
         if invoice.attempt_count == len(RETRY_DELAYS):
             _notify_owner(invoice, _("An invoice is still waiting for an answer"))

@@ -29,7 +29,7 @@ class SefinGateway:
     def send_dps(self, dps_xml: str, identity: SigningIdentity) -> str:
         with _open_client(identity) as client:
             response = client.post("/nfse", json={"dpsXmlGZipB64": _encode_xml(dps_xml)})
-            return _decode_xml(_read_verdict(response)["nfseXmlGZipB64"])
+            return _decode_xml(_read_post_body(response)["nfseXmlGZipB64"])
 
     def find_nfse(self, dps_id: str, identity: SigningIdentity) -> str | None:
         with _open_client(identity) as client:
@@ -48,7 +48,7 @@ class SefinGateway:
                 f"/nfse/{access_key}/eventos",
                 json={"pedidoRegistroEventoXmlGZipB64": _encode_xml(request_xml)},
             )
-            return _decode_xml(_read_verdict(response)["eventoXmlGZipB64"])
+            return _decode_xml(_read_post_body(response)["eventoXmlGZipB64"])
 
     def find_cancellation(self, access_key: str, identity: SigningIdentity) -> str | None:
         with _open_client(identity) as client:
@@ -104,7 +104,7 @@ def _read_body(response: httpx.Response) -> Any:
     return response.json()
 
 
-def _read_verdict(response: httpx.Response) -> Any:
+def _read_post_body(response: httpx.Response) -> Any:
     """Read the answer to a POST, where only a 400 that lists its errors is a rejection."""
     if response.status_code == HTTPStatus.BAD_REQUEST and (errors := _read_errors(dict(response.json()))):
         raise RequestRejectedError(errors)

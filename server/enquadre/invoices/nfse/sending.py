@@ -17,7 +17,12 @@ from enquadre.invoices.gateway import (
     get_invoice_gateway,
 )
 from enquadre.invoices.models import Invoice, TaxSettings
-from enquadre.invoices.nfse.attempts import finish_request, hold_claim, postpone_request, refuse_request
+from enquadre.invoices.nfse.attempts import (
+    finish_request,
+    lock_claimed_invoice,
+    postpone_request,
+    refuse_request,
+)
 from enquadre.invoices.nfse.cancellation import build_cancellation
 from enquadre.invoices.nfse.dps import build_dps, is_nfse_of_dps
 from enquadre.invoices.nfse.error_codes import DUPLICATE_DPS_CODE, EVENT_CONFLICT_CODE, get_error_reason
@@ -79,7 +84,7 @@ def _issue_nfse(invoice: Invoice, identity: SigningIdentity) -> None:
 
 
 def _store_signed_dps(invoice: Invoice, identity: SigningIdentity) -> None:
-    with hold_claim(invoice):
+    with lock_claimed_invoice(invoice):
         tax_settings = TaxSettings.objects.select_for_update().get()
         tax_settings.last_dps_number += 1
         tax_settings.save(update_fields=["last_dps_number"])
@@ -108,7 +113,7 @@ def _cancel_nfse(invoice: Invoice, identity: SigningIdentity) -> None:
     if invoice.request_xml:
         event_xml = get_invoice_gateway().find_cancellation(invoice.access_key, identity)
     else:
-        with hold_claim(invoice):
+        with lock_claimed_invoice(invoice):
             invoice.request_xml = sign_document(build_cancellation(invoice), identity)
             invoice.save(update_fields=["request_xml"])
     event_xml = event_xml or _send_cancellation(invoice, identity)

@@ -2,7 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from enquadre.finances.models import Payment
+from enquadre.finances.serializers.entries import EntryCountSerializer
+from enquadre.finances.serializers.fields import TotalField
 from enquadre.invoices.choices import CancellationReason, InvoiceKind
 from enquadre.invoices.drafts import Draft, MissingItem, Requirement
 from enquadre.invoices.models import Invoice
@@ -48,13 +49,13 @@ class InvoiceSerializer(serializers.ModelSerializer[Invoice]):
         ]
 
 
-class UncoveredPaymentSerializer(serializers.ModelSerializer[Payment]):
-    amount = serializers.DecimalField(max_digits=14, decimal_places=2)
-    session_count = serializers.IntegerField()
-
-    class Meta:
-        model = Payment
-        fields = ["id", "patient", "date", "has_nfse", "has_health_receipt", "amount", "session_count"]
+class UncoveredPaymentSerializer(EntryCountSerializer):
+    id = serializers.UUIDField()
+    patient = serializers.UUIDField(allow_null=True)
+    date = serializers.DateField()
+    has_nfse = serializers.BooleanField()
+    has_health_receipt = serializers.BooleanField()
+    amount = TotalField()
 
 
 class UncoveredPaymentFilterSerializer(serializers.Serializer[Any]):
@@ -84,7 +85,7 @@ class InvoiceDraftSerializer(serializers.Serializer[Draft]):
     kind = serializers.ChoiceField(InvoiceKind.choices, source="invoice.kind")
     payer_name = serializers.CharField(source="invoice.payer_name")
     patient_name = serializers.CharField(source="invoice.patient_name")
-    amount = serializers.DecimalField(max_digits=14, decimal_places=2, source="invoice.amount")
+    amount = TotalField(source="invoice.amount")
     date = serializers.DateField(source="invoice.date")
     payment_count = serializers.SerializerMethodField()
 

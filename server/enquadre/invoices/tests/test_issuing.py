@@ -18,10 +18,10 @@ from test.factories.invoices import TaxSettingsFactory
 
 @pytest.fixture
 def preview_documents(api_client):
-    def preview(*payments):
+    def post_selection(*payments):
         return api_client.post("/invoices/preview", {"payment_ids": [item.id for item in payments]}).json()
 
-    return preview
+    return post_selection
 
 
 def get_requirements(preview, kind):
@@ -55,7 +55,7 @@ def test_list_sums_entries_of_payment(api_client):
 
     [row] = api_client.get("/uncovered-payments").json()["results"]
 
-    assert (row["amount"], row["session_count"]) == ("400.00", 2)
+    assert (row["amount"], row["entry_count"]) == ("400.00", 2)
 
 
 def test_list_has_only_received_income(api_client):

@@ -22,11 +22,11 @@ pytestmark = pytest.mark.usefixtures("current_time", "sefin", "tax_settings")
 
 @pytest.fixture
 def issue_nfse(issue_documents):
-    def issue(**payment_fields):
+    def issue_invoice(**payment_fields):
         response = issue_documents([create_payment(**payment_fields)], "nfse")
         return Invoice.objects.get(id=response.json()["invoices"][0]["id"])
 
-    return issue
+    return issue_invoice
 
 
 @pytest.fixture

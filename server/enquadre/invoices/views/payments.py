@@ -1,4 +1,4 @@
-from django.db.models import Count, QuerySet, Sum
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -8,7 +8,8 @@ from enquadre.accounts.permissions import HasPerformancePlan
 from enquadre.core.pagination import NewestFirstPagination
 from enquadre.core.serializers import parse_input
 from enquadre.core.views import AccountScopedViewSet
-from enquadre.finances.models import FinanceEntry, Payment
+from enquadre.finances.models import Payment
+from enquadre.finances.queries import add_entry_totals
 from enquadre.invoices.choices import InvoiceKind
 from enquadre.invoices.payments import MAX_PAYMENT_COUNT, get_uncovered_payments
 from enquadre.invoices.serializers.invoices import (
@@ -40,13 +41,7 @@ class UncoveredPaymentViewSet(AccountScopedViewSet[Payment]):
 
     def list(self, request: Request) -> Response:
         payments = filter_payments(request).values("id", "patient", "date", "has_nfse", "has_health_receipt")
-        rows_by_id = {row["id"]: dict(row) for row in self.paginate_queryset(payments) or []}
-        # Summing after paging keeps the cost independent of the number of payments.
-        totals = FinanceEntry.objects.filter(payment__in=rows_by_id).values_list("payment")
-        for payment_id, amount, session_count in totals.annotate(Sum("amount"), Count("session")):
-            rows_by_id[payment_id].update(amount=amount, session_count=session_count)
-        # A payment that was deleted between the two queries has no amount.
-        return self.get_paginated_response([row for row in rows_by_id.values() if "amount" in row])
+        return self.get_paginated_response(add_entry_totals(self.paginate_queryset(payments) or []))
 
     @extend_schema(responses=PaymentSelectionSerializer)
     @action(detail=False, url_path="ids")
