@@ -128,7 +128,7 @@ test('an expense written and paid offline reaches the cards once the connection 
 
   await context.setOffline(false);
 
-  await expect(getCard(page, 'Expenses paid')).toContainText('R$ 1.400,00');
+  await expect(getCard(page, 'Expenses')).toContainText('R$ 1.400,00');
 });
 
 test('a month charged in advance and paid with one Pix gives one PDF for reimbursement', async ({
@@ -144,7 +144,7 @@ test('a month charged in advance and paid with one Pix gives one PDF for reimbur
   await getButton(page, /^Charge R\$/).click();
   await getButton(page, 'Receive').click();
   await getButton(page, /^Receive R\$/).click();
-  await getButton(page, /2 entries · Pix/).click();
+  await getButton(page, /^2 sessions.*Pix/).click();
 
   const pdfPath = await waitForDownload(page, () => getButton(page, 'PDF for reimbursement').click());
 

@@ -1116,8 +1116,8 @@ paths:
   /finance-entries:
     get:
       operationId: finance_entries_list
-      description: The entries that were settled in `month`, and the pending ones
-        that are due in it.
+      description: The entries settled in `month`, the pending ones due in it, and
+        earlier pending expenses.
       parameters:
       - in: query
         name: month
@@ -6160,7 +6160,7 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
-          description: Pending expenses that are due in the month.
+          description: Pending expenses that are due by the month's end.
         balance:
           type: string
           format: decimal
@@ -6597,7 +6597,7 @@ components:
         amount:
           type: string
           format: decimal
-          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
         date:
           type: string
           format: date
@@ -8042,6 +8042,29 @@ components:
     PatientBalance:
       type: object
       properties:
+        entry_count:
+          type: integer
+        categories:
+          type: array
+          items:
+            enum:
+            - session
+            - package
+            - assessment
+            - supervision
+            - teaching
+            - rent
+            - utilities
+            - council_dues
+            - training
+            - supplies
+            - software
+            - accounting
+            - taxes
+            - other
+            type: string
+            x-spec-enum-id: 94da74c57710f87a
+          description: The entries' distinct categories.
         patient:
           type: string
           format: uuid
@@ -8054,9 +8077,8 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
-        entry_count:
-          type: integer
       required:
+      - categories
       - entry_count
       - overdue_amount
       - owed_amount
@@ -8110,6 +8132,29 @@ components:
     PatientPayment:
       type: object
       properties:
+        entry_count:
+          type: integer
+        categories:
+          type: array
+          items:
+            enum:
+            - session
+            - package
+            - assessment
+            - supervision
+            - teaching
+            - rent
+            - utilities
+            - council_dues
+            - training
+            - supplies
+            - software
+            - accounting
+            - taxes
+            - other
+            type: string
+            x-spec-enum-id: 94da74c57710f87a
+          description: The entries' distinct categories.
         id:
           type: string
           format: uuid
@@ -8128,10 +8173,9 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
-        entry_count:
-          type: integer
       required:
       - amount
+      - categories
       - date
       - entry_count
       - id
@@ -9898,6 +9942,29 @@ components:
     UncoveredPayment:
       type: object
       properties:
+        entry_count:
+          type: integer
+        categories:
+          type: array
+          items:
+            enum:
+            - session
+            - package
+            - assessment
+            - supervision
+            - teaching
+            - rent
+            - utilities
+            - council_dues
+            - training
+            - supplies
+            - software
+            - accounting
+            - taxes
+            - other
+            type: string
+            x-spec-enum-id: 94da74c57710f87a
+          description: The entries' distinct categories.
         id:
           type: string
           format: uuid
@@ -9915,17 +9982,16 @@ components:
         amount:
           type: string
           format: decimal
-          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
-        session_count:
-          type: integer
+          pattern: ^-?\d{0,16}(?:\.\d{0,2})?$
       required:
       - amount
+      - categories
       - date
+      - entry_count
       - has_health_receipt
       - has_nfse
       - id
       - patient
-      - session_count
     UnreadCount:
       type: object
       properties:

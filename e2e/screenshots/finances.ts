@@ -21,12 +21,15 @@ test('finances tab', async ({ page, t, captureScreen, openSeededApp }) => {
   await openSeededApp();
   await selectTab(page, t('tabs.finances'));
   await captureScreen('finances-tab');
-  for (const card of ['projection', 'received', 'receivable']) {
+  for (const card of ['projection', 'received', 'receivable', 'payable']) {
     await getRow(page, t(`finances:cards.${card}`)).click();
     await captureScreen(`finances-${card}`);
     await getButton(page, t('actions.back')).click();
   }
-  await scrollDown(page, 380);
+  await getButton(page, t('finances:filters.open')).click();
+  await captureScreen('finances-filters');
+  await getButton(page, t('finances:filters.receivable')).click();
+  await scrollDown(page, 340);
   await captureScreen('finances-tab-entries');
   await getButton(page, t('finances:list.newEntry')).click();
   await page.getByRole('radio', { name: t('finances:statuses.received') }).click();
@@ -99,6 +102,14 @@ test('finances of a new account', async ({ page, t, captureScreen, openSeededApp
   await captureScreen('finances-empty');
   await getButton(page, t('finances:shortcuts.packages')).click();
   await captureScreen('finances-packages-empty');
+});
+
+test('a month without entries', async ({ page, account, t, captureScreen }) => {
+  const patient = await account.createPatient();
+  await account.createSession({ patient: patient.id, start: getInstantInHours(0) });
+  await openApp(page, account);
+  await selectTab(page, t('tabs.finances'));
+  await captureScreen('finances-no-entries');
 });
 
 test('a long name, offline', async ({ page, context, account, t, captureScreen }) => {

@@ -1,7 +1,7 @@
 import type { PlainMonth } from '@/utils/plainDates';
 
 export type FinanceRoutes = {
-  MonthFigure: { month: PlainMonth; figure: 'received' | 'expenses' | 'balance' };
+  MonthFigure: { month: PlainMonth; figure: 'received' | 'expenses' | 'payable' | 'balance' };
   Projection: { month: PlainMonth };
   Receivable: { month: PlainMonth };
   NewEntry: { patientId?: string; month?: PlainMonth; refusedItemId?: string };

@@ -3,11 +3,11 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Schemas } from '@/api/client';
 import type { Session } from '@/features/scheduling/queries';
-import { isSessionOpen } from '@/features/scheduling/sessionStatus';
 import { buildQueryKey } from '@/sync/definitions';
 import { useSyncClient } from '@/sync/SyncClient';
 import { type QueryResult, useServerQuery } from '@/sync/useServerQuery';
 
+import { isUnattended } from './entries';
 import {
   type Entry,
   entryByIdQuery,
@@ -34,14 +34,14 @@ function listCachedOpenPackages(queryClient: QueryClient): Package[] {
   return queryClient.getQueryData<Package[]>(buildQueryKey(openPackagesQuery, undefined)) ?? [];
 }
 
-/** The package is the one that the session would use if it were charged now. */
+/** The package is the one that marking the session done uses. */
 export function findCachedSessionCharge(
   queryClient: QueryClient,
   session: Session,
 ): Schemas['SessionCharge'] {
   const entry = listCachedEntries(queryClient).find((candidate) => candidate.session === session.id) ?? null;
   const openPackage = listCachedOpenPackages(queryClient).find(({ patient }) => patient === session.patient);
-  const usesPackage = !entry && session.price !== null && isSessionOpen(session);
+  const usesPackage = !entry && session.price !== null && !isUnattended(session);
   return { entry, package: usesPackage ? (openPackage ?? null) : null };
 }
 

@@ -7,6 +7,7 @@ import { getMonth, getMonthRange, type PlainDate, type PlainMonth } from '@/util
 import type { Entry, ProjectedSession } from './queries';
 
 export type DisplayStatus = Entry['status'] | 'overdue';
+export type EntryCount = Pick<Schemas['PatientPayment'], 'entry_count' | 'categories'>;
 export type PricedSession = ProjectedSession & Pick<Session, 'status'>;
 
 /** Expenses count as negative. */
@@ -23,6 +24,18 @@ export function isReceivable(entry: Entry): boolean {
   return entry.type === 'income' && entry.status === 'pending';
 }
 
+export function isPayable(entry: Entry): boolean {
+  return entry.type === 'expense' && entry.status === 'pending';
+}
+
+export function isUnattended({ status }: Pick<Session, 'status'>): boolean {
+  return status === 'missed' || status === 'cancelled';
+}
+
+export function countEntries(entries: Entry[]): EntryCount {
+  return { entry_count: entries.length, categories: [...new Set(entries.map(({ category }) => category))] };
+}
+
 export function getDisplayStatus(entry: Entry, currentDate: PlainDate): DisplayStatus {
   return isOverdue(entry, currentDate) ? 'overdue' : entry.status;
 }
@@ -31,8 +44,10 @@ export function getSettledStatus(type: Entry['type']): 'received' | 'paid' {
   return type === 'income' ? 'received' : 'paid';
 }
 
-export function getEntryMonth(entry: Entry): PlainMonth {
-  return getMonth(entry.payment?.date ?? entry.due_date);
+/** A pending expense is also listed in the months after its own, until it is paid. */
+export function isListedInMonth(entry: Entry, month: PlainMonth): boolean {
+  const entryMonth = getMonth(entry.payment?.date ?? entry.due_date);
+  return isPayable(entry) ? entryMonth <= month : entryMonth === month;
 }
 
 /** Oldest first, by session or else by due date. */

@@ -1,30 +1,13 @@
 import { convertToLocal } from '@/utils/instants';
 import { getMonth, type PlainDate } from '@/utils/plainDates';
 
-import { getEntryMonth, isOverdue, sortEntries } from './entries';
+import { sortEntries } from './entries';
 import type { Entry } from './queries';
-
-export const STATUS_FILTERS = ['all', 'pending', 'overdue', 'settled'] as const;
-export const TYPE_FILTERS = ['all', 'income', 'expense'] as const;
-
-export type EntryFilter = { type: (typeof TYPE_FILTERS)[number]; status: (typeof STATUS_FILTERS)[number] };
-
-export const NO_FILTER: EntryFilter = { type: 'all', status: 'all' };
 
 /** One pending entry, or all the entries of one payment. */
 export type EntryGroup = [Entry, ...Entry[]];
 /** `id` is the date. */
-export type EntryDay = { id: PlainDate; groups: EntryGroup[] };
-
-export function filterEntries(entries: Entry[], filter: EntryFilter, currentDate: PlainDate): Entry[] {
-  const hasStatus = {
-    all: () => true,
-    pending: (entry: Entry) => entry.status === 'pending',
-    overdue: (entry: Entry) => isOverdue(entry, currentDate),
-    settled: (entry: Entry) => entry.status !== 'pending',
-  }[filter.status];
-  return entries.filter((entry) => (filter.type === 'all' || entry.type === filter.type) && hasStatus(entry));
-}
+type EntryDay = { id: PlainDate; groups: EntryGroup[] };
 
 /** A pending session is listed on its own date, although it is due at the end of the month. */
 function getListingDate(entry: Entry, timeZone: string): PlainDate {
@@ -32,11 +15,11 @@ function getListingDate(entry: Entry, timeZone: string): PlainDate {
     return entry.payment.date;
   }
   const sessionDate = entry.session_start && convertToLocal(entry.session_start, timeZone).date;
-  return sessionDate && getMonth(sessionDate) === getEntryMonth(entry) ? sessionDate : entry.due_date;
+  return sessionDate && getMonth(sessionDate) === getMonth(entry.due_date) ? sessionDate : entry.due_date;
 }
 
-/** Newest first. */
-export function groupEntriesByDay(entries: Entry[], timeZone: string): EntryDay[] {
+/** Returns the days from `currentDate` backward, followed by the later days in ascending order. */
+export function groupEntriesByDay(entries: Entry[], currentDate: PlainDate, timeZone: string): EntryDay[] {
   const groupsById = new Map<string, EntryGroup>();
   for (const entry of sortEntries(entries).reverse()) {
     const groupId = entry.payment?.id ?? entry.id;
@@ -47,7 +30,10 @@ export function groupEntriesByDay(entries: Entry[], timeZone: string): EntryDay[
     const date = getListingDate(group[0], timeZone);
     groupsByDate.set(date, [...(groupsByDate.get(date) ?? []), group]);
   }
-  return [...groupsByDate]
+  const days = [...groupsByDate]
     .map(([id, groups]) => ({ id, groups }))
-    .sort((first, second) => (first.id > second.id ? -1 : 1));
+    .sort((first, second) => (first.id < second.id ? -1 : 1));
+  const elapsedDays = days.filter(({ id }) => id <= currentDate);
+  const laterDays = days.filter(({ id }) => id > currentDate);
+  return [...elapsedDays.reverse(), ...laterDays];
 }

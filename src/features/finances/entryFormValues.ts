@@ -36,7 +36,15 @@ export type EntryFormValues = Pick<
 
 type EntryFields = Omit<Schemas['FinanceEntryRequest'], 'id'>;
 
-export function convertToFormValues(fields: Partial<EntryFields>, currentDate: PlainDate): EntryFormValues {
+/** A new entry with a past due date belongs to that date's month, and so to that month's report. */
+export function suggestPaymentDate(dueDate: PlainDate, currentDate: PlainDate): PlainDate {
+  return dueDate < currentDate ? dueDate : currentDate;
+}
+
+export function convertToFormValues(
+  fields: Partial<EntryFields> & Pick<EntryFields, 'due_date'>,
+  defaultPaymentDate: PlainDate,
+): EntryFormValues {
   const { type = 'income', payment } = fields;
   return {
     type,
@@ -44,10 +52,10 @@ export function convertToFormValues(fields: Partial<EntryFields>, currentDate: P
     category: fields.category ?? DEFAULT_CATEGORIES[type],
     description: fields.description ?? '',
     patient: fields.patient ?? '',
-    due_date: fields.due_date ?? currentDate,
+    due_date: fields.due_date,
     method: payment?.method ?? fields.method ?? 'pix',
     status: payment ? 'settled' : 'pending',
-    payment_date: payment?.date ?? currentDate,
+    payment_date: payment?.date ?? defaultPaymentDate,
   };
 }
 

@@ -1,10 +1,13 @@
 import { i18next } from '@/i18n';
-import { formatDate } from '@/utils/dateFormatting';
+import { formatDate, formatMonth } from '@/utils/dateFormatting';
 import { convertToLocal } from '@/utils/instants';
+import { getYear, type PlainMonth } from '@/utils/plainDates';
+import { capitalizeText } from '@/utils/text';
 
+import type { EntryCount } from './entries';
 import type { Entry } from './queries';
 
-/** Says what the entry is for. It leaves out the description, so a payer may read it. */
+/** Names the entry's session, installment or category. It omits `description`, so a payer may read it. */
 export function describeService(entry: Entry, timeZone: string): string {
   if (entry.session_start !== null) {
     const { session_status: status } = entry;
@@ -31,7 +34,23 @@ export function describeEntry(entry: Entry, timeZone: string): string {
   return isManual && entry.description ? entry.description : describeService(entry, timeZone);
 }
 
-export function describeEntryCount(entries: Entry[]): string {
-  const areSessions = entries.every(({ category }) => category === 'session');
-  return i18next.t(areSessions ? 'finances:sessionCount' : 'finances:entryCount', { count: entries.length });
+/** "3 sessions", "2 installments", "Assessment", or "4 entries" for mixed categories. */
+export function describeEntryCount({ entry_count: count, categories }: EntryCount): string {
+  const category = categories.length === 1 ? categories[0] : undefined;
+  if (category === 'session') {
+    return i18next.t('finances:sessionCount', { count });
+  }
+  if (category === 'package') {
+    return i18next.t('finances:installmentCount', { count });
+  }
+  return category && count === 1
+    ? i18next.t(`finances:categories.${category}`)
+    : i18next.t('finances:entryCount', { count });
+}
+
+export function formatMonthTitle(month: PlainMonth): string {
+  return i18next.t('finances:monthTitle', {
+    month: capitalizeText(formatMonth(month)),
+    year: getYear(month),
+  });
 }

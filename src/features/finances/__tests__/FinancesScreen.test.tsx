@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, selectSegment } from '@test/actions';
+import { fillField, pickDateTime, pressButton, selectSegment } from '@test/actions';
 import {
   buildEntryPayment,
   buildFinanceEntry,
@@ -51,7 +51,7 @@ it('shows the entries of the chosen month only', async () => {
 
   await pressButton('Next month');
 
-  expect(await screen.findByText('No entries this month')).toBeOnTheScreen();
+  expect(await screen.findByText('No entries')).toBeOnTheScreen();
 });
 
 it('shows the entries of one payment as one row', async () => {
@@ -60,49 +60,38 @@ it('shows the entries of one payment as one row', async () => {
   expect(screen.getByRole('button', { name: /Marina/ })).toHaveTextContent(/400,00.*2 sessions · Pix/);
 });
 
-describe('with several upcoming entries above today’s', () => {
-  const entries = [RENT, buildFinanceEntry(), buildReceivedEntry({ id: 'received' })];
+it.each(['Income', 'Pending income', 'Settled'])(
+  'hides a pending expense under the filter "%s"',
+  async (name) => {
+    await renderFinances([buildFinanceEntry(), RENT]);
+    await pressButton('Filter');
 
-  it('collapses them', async () => {
-    await renderFinances(entries);
+    await pressButton(name);
 
     expect(screen.queryByText('Room 12')).not.toBeOnTheScreen();
-  });
-
-  it('shows them on request', async () => {
-    await renderFinances(entries);
-
-    await pressButton('Show 2 upcoming entries');
-
-    expect(await screen.findByText('Room 12')).toBeOnTheScreen();
-  });
-});
-
-it('filters by type', async () => {
-  await renderFinances([buildFinanceEntry(), RENT]);
-
-  await selectSegment('Income');
-
-  expect(screen.queryByText('Room 12')).not.toBeOnTheScreen();
-});
+  },
+);
 
 it('offers to clear a filter that matches nothing', async () => {
   await renderFinances([RENT]);
-  await pressButton('Status');
-  await pressButton('Overdue');
+  await pressButton('Filter');
+  await pressButton('Income');
 
-  await pressButton('Clear filters');
+  await pressButton('Clear filter');
 
   expect(screen.getByText('Room 12')).toBeOnTheScreen();
 });
 
-it('lists only received income behind the received card', async () => {
+it.each([
+  [/^Received/, /Marina/],
+  [/^To pay/, /^Room 12/],
+])('lists only the entries that the figure %s sums', async (figureName, expectedRowName) => {
   await renderFinances([buildReceivedEntry(), RENT]);
 
-  await pressButton(/^Received/);
+  await pressButton(figureName);
 
   expect(screen.getAllByRole('button', { name: /R\$/ })).toEqual([
-    screen.getByRole('button', { name: /Marina/ }),
+    screen.getByRole('button', { name: expectedRowName }),
   ]);
 });
 
@@ -138,6 +127,23 @@ it('lists an entry that was written offline as pending sync', async () => {
   expect(await screen.findByRole('button', { name: /− R\$\s1\.400,00/ })).toHaveTextContent(/pending sync/);
 });
 
+it.each([
+  ['2027-03-05', '2027-03-05'],
+  ['2027-05-05', '2027-04-20'],
+])('dates the payment of a new entry due on %s as %s', async (dueDate, expectedDate) => {
+  const { server } = await renderFinances([], { 'POST /finance-entries': {} });
+  await pressButton('New entry');
+  await fillField('Amount', '200,00');
+  await pickDateTime('Due date', dueDate);
+  await selectSegment('Received');
+
+  await pressButton('Add income');
+
+  await waitFor(() =>
+    expect(server.getBodies('POST /finance-entries')).toMatchObject([{ payment: { date: expectedDate } }]),
+  );
+});
+
 it('refuses an amount of zero', async () => {
   await renderFinances([]);
   await pressButton('New entry');
@@ -167,7 +173,7 @@ it('returns to the list without a deleted entry', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('No entries this month')).toBeOnTheScreen();
+  expect(await screen.findByText('No entries')).toBeOnTheScreen();
 });
 
 it('has no amount field for an entry with a receipt', async () => {

@@ -41,6 +41,18 @@ it('shows the use of the package that covers the session', async () => {
   expect(await screen.findByText('Package: 3 of 10 sessions used')).toBeOnTheScreen();
 });
 
+it('offers no payment for a package session that was marked done offline', async () => {
+  await renderSessionDetail(
+    { status: 'done' },
+    {
+      [CHARGE_ROUTE]: () => Promise.reject(new TypeError('Network request failed')),
+      'GET /packages/open': [buildPackage()],
+    },
+  );
+
+  expect(await screen.findByText('Package: 3 of 10 sessions used')).toBeOnTheScreen();
+});
+
 it('settles the entry of a charged session', async () => {
   const entry = buildFinanceEntry({ session: 'session-1' });
   const { server } = await renderSessionDetail(

@@ -1,7 +1,8 @@
-import { buildEntryPayment, buildFinanceEntry, buildReceivedEntry } from '@test/factories/finances';
+import { buildFinanceEntry, buildReceivedEntry } from '@test/factories/finances';
 
-import { selectCurrentEntries } from '../entries';
+import { countEntries, isListedInMonth, selectCurrentEntries } from '../entries';
 import { groupEntriesByDay } from '../entryDays';
+import { describeEntryCount } from '../entryTexts';
 import { previewInstallments } from '../packages';
 
 const TIME_ZONE = 'America/Sao_Paulo';
@@ -21,19 +22,36 @@ it.each([
     '2027-04-30',
   ],
 ])('lists %s', (_, entry, expectedDate) => {
-  expect(groupEntriesByDay([entry], TIME_ZONE)[0]?.id).toBe(expectedDate);
+  expect(groupEntriesByDay([entry], CURRENT_DATE, TIME_ZONE)[0]?.id).toBe(expectedDate);
 });
 
-it('lists the newest day first', () => {
-  const entries = ['2027-04-02', '2027-04-19', '2027-04-07'].map((date) =>
-    buildReceivedEntry({ id: date, payment: buildEntryPayment({ id: date, date }) }),
-  );
+it('lists the days from the current date backward, then the later days', () => {
+  const expectedDates = ['2027-04-20', '2027-04-07', '2027-04-02', '2027-04-21', '2027-04-30'];
+  const entries = [...expectedDates].sort().map((date) => buildFinanceEntry({ id: date, due_date: date }));
 
-  expect(groupEntriesByDay(entries, TIME_ZONE).map(({ id }) => id)).toEqual([
-    '2027-04-19',
-    '2027-04-07',
-    '2027-04-02',
-  ]);
+  expect(groupEntriesByDay(entries, CURRENT_DATE, TIME_ZONE).map(({ id }) => id)).toEqual(expectedDates);
+});
+
+it.each([
+  ['income', ['2027-04']],
+  ['expense', ['2027-04', '2027-05']],
+] as const)('lists a pending %s of April in the months %j', (type, expectedMonths) => {
+  const entry = buildFinanceEntry({ type });
+
+  const months = ['2027-03', '2027-04', '2027-05'].filter((month) => isListedInMonth(entry, month));
+
+  expect(months).toEqual(expectedMonths);
+});
+
+it.each([
+  [['session'], '1 session'],
+  [['package', 'package'], '2 installments'],
+  [['assessment'], 'Assessment'],
+  [['session', 'assessment'], '2 entries'],
+] as const)('describes entries of the categories %j as "%s"', (categories, expectedText) => {
+  const entries = categories.map((category) => buildFinanceEntry({ category }));
+
+  expect(describeEntryCount(countEntries(entries))).toBe(expectedText);
 });
 
 describe('selectCurrentEntries', () => {

@@ -1,23 +1,24 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PendingSyncChip } from '@/components/data/PendingSyncChip';
 import { AmountLine } from '@/components/ui/AmountLine';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { SIZE, SPACING, type Tone } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, SIZE, SPACING, type Tone } from '@/theme';
 import { formatCents } from '@/utils/money';
 
+export const ROW_ACTION_SIZE = { width: 76, height: 28 };
+
 type AmountRowProps = {
-  /** It is outside the pressable area, so it can be a button. */
-  leading: ReactNode;
+  leading?: ReactNode;
   title: string;
   subtitle: string;
   cents: number;
   note?: { text: string; tone: Tone };
-  /** Shows "pending sync" while a write to this id is in the outbox. */
-  rowId?: string;
+  chip?: ReactNode;
+  /** A button of `ROW_ACTION_SIZE`. It overlays the row under the amount, since buttons cannot nest. */
+  action?: ReactElement;
   onPress: () => void;
 };
 
@@ -27,39 +28,44 @@ export function AmountRow({
   subtitle,
   cents,
   note,
-  rowId,
+  chip,
+  action,
   onPress,
 }: AmountRowProps): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
+  const actionWidth = ROW_ACTION_SIZE.width * fontScale;
   return (
-    <Row gap="md">
-      {leading}
-      <Touchable onPress={() => onPress()} style={styles.content}>
-        <AmountLine title={title} amountText={formatCents(cents)} />
-        <Row wraps justify="space-between" style={styles.details}>
-          <Typography variant="secondary">{subtitle}</Typography>
-          {note && (
-            <Typography variant="secondary" color={note.tone}>
-              {note.text}
-            </Typography>
-          )}
-        </Row>
-        {rowId !== undefined && (
-          <Column align="flex-start">
-            <PendingSyncChip rowId={rowId} />
-          </Column>
-        )}
+    <View>
+      <Touchable onPress={() => onPress()} style={styles.row}>
+        {leading}
+        <Column isFlexible style={styles.texts}>
+          <AmountLine title={title} amountText={formatCents(cents)} />
+          <Row wraps style={[styles.details, action && [styles.besideAction, { marginRight: actionWidth }]]}>
+            <Typography variant="secondary">{subtitle}</Typography>
+            {note && (
+              <Typography variant="secondary" color={note.tone}>
+                {note.text}
+              </Typography>
+            )}
+            {chip}
+          </Row>
+        </Column>
       </Touchable>
-    </Row>
+      {action && <View style={[styles.action, { width: actionWidth }]}>{action}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    gap: 1,
-    justifyContent: 'center',
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     minHeight: SIZE.button,
     paddingVertical: SPACING.sm + 2,
   },
-  details: { columnGap: SPACING.sm },
+  texts: { gap: 2 },
+  details: { justifyContent: 'space-between', columnGap: SPACING.sm },
+  besideAction: { justifyContent: 'flex-start', minHeight: ROW_ACTION_SIZE.height, alignContent: 'center' },
+  action: { position: 'absolute', right: 0, bottom: 2 },
 });

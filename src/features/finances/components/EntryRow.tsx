@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingSyncChip } from '@/components/data/PendingSyncChip';
 import { IconAvatar } from '@/components/ui/Avatar';
+import type { IconName } from '@/components/ui/Icon';
 import { usePatient } from '@/features/patients/queries';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import type { Tone } from '@/theme';
@@ -11,7 +13,7 @@ import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { AmountRow } from './AmountRow';
 import { SettleButton } from './SettleButton';
-import { type DisplayStatus, getDisplayStatus, sumSignedCents } from '../entries';
+import { countEntries, type DisplayStatus, getDisplayStatus, sumSignedCents } from '../entries';
 import type { EntryGroup } from '../entryDays';
 import { describeEntry, describeEntryCount } from '../entryTexts';
 
@@ -20,6 +22,13 @@ export const STATUS_TONES: Record<DisplayStatus, Tone> = {
   overdue: 'danger',
   received: 'success',
   paid: 'neutral',
+};
+
+const STATUS_ICONS: Record<DisplayStatus, IconName> = {
+  pending: 'time-outline',
+  overdue: 'alert',
+  received: 'arrow-down',
+  paid: 'arrow-up',
 };
 
 type EntryRowProps = {
@@ -39,7 +48,8 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
   const patient = usePatient(entry.patient ?? undefined).data;
   const status = getDisplayStatus(entry, currentDate);
   const tone = STATUS_TONES[status];
-  const description = entries.length > 1 ? describeEntryCount(entries) : describeEntry(entry, timeZone);
+  const description =
+    entries.length > 1 ? describeEntryCount(countEntries(entries)) : describeEntry(entry, timeZone);
   const title = showsPatient && patient ? patient.name : description;
   const dateText = formatShortDate(entry.payment?.date ?? entry.due_date, currentDate);
   const details = joinDetails(
@@ -58,13 +68,7 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
 
   return (
     <AmountRow
-      leading={
-        entry.payment ? (
-          <IconAvatar icon={entry.type === 'income' ? 'arrow-down' : 'arrow-up'} tone={tone} />
-        ) : (
-          <SettleButton entry={entry} name={title} tone={tone} />
-        )
-      }
+      leading={<IconAvatar icon={STATUS_ICONS[status]} tone={tone} />}
       title={title}
       subtitle={
         capitalizeText(details) ||
@@ -72,7 +76,8 @@ export function EntryRow({ entries, showsPatient, showsDate, opensForm }: EntryR
       }
       cents={sumSignedCents(entries)}
       note={{ text: t(`statuses.${status}`), tone }}
-      rowId={entry.id}
+      chip={<PendingSyncChip rowId={entry.id} />}
+      action={entry.payment ? undefined : <SettleButton entry={entry} name={title} />}
       onPress={openEntry}
     />
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingSyncChip } from '@/components/data/PendingSyncChip';
 import { QueryFallback } from '@/components/data/QueryContent';
 import { QueryList } from '@/components/data/QueryList';
 import { SyncBanner } from '@/components/data/SyncBanner';
@@ -13,8 +14,9 @@ import { IconAvatar } from '@/components/ui/Avatar';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import { Typography } from '@/components/ui/Typography';
 import type { Patient } from '@/features/patients/queries';
+import { useAccountCalendar } from '@/sync/useAccount';
 import { usePaginatedQuery, useServerQuery } from '@/sync/useServerQuery';
-import { formatDate } from '@/utils/dateFormatting';
+import { formatShortDate } from '@/utils/dateFormatting';
 import { convertToCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
@@ -22,11 +24,13 @@ import { AdvanceChargeRows } from './AdvanceChargeRows';
 import { AmountRow } from './AmountRow';
 import { OwedEntries } from './OwedEntries';
 import { PackageCard } from './PackageCard';
+import { describeEntryCount } from '../entryTexts';
 import { openPackagesQuery, owedEntriesQuery, patientPaymentsQuery } from '../queries';
 
 export function PatientFinancesTab({ patient: { id: patientId } }: { patient: Patient }): ReactNode {
   const { t } = useTranslation('finances');
   const navigation = useNavigation();
+  const { currentDate } = useAccountCalendar();
   const owedQuery = useServerQuery(owedEntriesQuery, patientId);
   const packagesQuery = useServerQuery(openPackagesQuery);
   const paymentsQuery = usePaginatedQuery(patientPaymentsQuery, patientId);
@@ -58,14 +62,14 @@ export function PatientFinancesTab({ patient: { id: patientId } }: { patient: Pa
           renderRow={(payment) => (
             <AmountRow
               leading={<IconAvatar icon="arrow-down" tone="success" />}
-              title={formatDate(payment.date, 'numeric')}
+              title={describeEntryCount(payment)}
               subtitle={joinDetails(
-                t('entryCount', { count: payment.entry_count }),
+                formatShortDate(payment.date, currentDate),
                 t(`methods.${payment.method}`),
               )}
               cents={convertToCents(payment.amount)}
               note={{ text: t('statuses.received'), tone: 'success' }}
-              rowId={payment.id}
+              chip={<PendingSyncChip rowId={payment.id} />}
               onPress={() => navigation.navigate('Payment', { paymentId: payment.id })}
             />
           )}

@@ -16,16 +16,12 @@ import { formatAmount } from '@/utils/money';
 import { STATUS_TONES } from './EntryRow';
 import { PackageProgress } from './PackageProgress';
 import { useSessionCharge } from '../detailHooks';
-import { getDisplayStatus, type PricedSession } from '../entries';
+import { getDisplayStatus, isUnattended, type PricedSession } from '../entries';
 import { type Entry, openPackagesQuery } from '../queries';
 import { useSettlement } from '../useSettlement';
 import { chargeSessionsWrite, waiveSessionChargeWrite } from '../writes/chargeWrites';
 
 type PriceLineProps = { amount: string; note: string; tone?: Tone; children: ReactNode };
-
-function isUnattended({ status }: Pick<Session, 'status'>): boolean {
-  return status === 'missed' || status === 'cancelled';
-}
 
 function PriceLine({ amount, note, tone, children }: PriceLineProps): ReactNode {
   return (

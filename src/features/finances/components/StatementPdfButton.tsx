@@ -17,14 +17,10 @@ import { getFirstName } from '@/utils/text';
 
 import { type EntryPayment, patientPaymentsQuery } from '../queries';
 
-/** Shares the PDF that the patient hands to her insurer. */
-export function StatementPdfButton({
-  payment,
-  patient,
-}: {
-  payment: EntryPayment;
-  patient: Patient;
-}): ReactNode {
+type StatementPdfButtonProps = { payment: EntryPayment; patient: Patient };
+
+/** Shares the PDF that a health insurer requires for a reimbursement. */
+export function StatementPdfButton({ payment, patient }: StatementPdfButtonProps): ReactNode {
   const { t } = useTranslation('finances');
   const navigation = useNavigation();
   const account = useAccount();

@@ -8,6 +8,7 @@ import { convertToCents, formatAmount } from '@/utils/money';
 import type { PlainMonth } from '@/utils/plainDates';
 import { joinDetails } from '@/utils/text';
 
+import { BalanceCard } from './BalanceCard';
 import { FigureCard } from './FigureCard';
 import { FigureNote, ReceivableNotes } from './FigureNotes';
 import type { FinanceSummary } from '../queries';
@@ -51,23 +52,8 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
         >
           <ReceivableNotes summary={summary} />
         </FigureCard>
-        <FigureCard
-          isCompact
-          label={t('cards.expenses')}
-          cents={convertToCents(summary.paid_expense_amount)}
-          onPress={() => navigation.navigate('MonthFigure', { month, figure: 'expenses' })}
-        >
-          <FigureNote text={t('cards.toPay', { amount: formatAmount(summary.pending_expense_amount) })} />
-        </FigureCard>
-        <FigureCard
-          isCompact
-          label={t('cards.balance')}
-          cents={convertToCents(summary.balance)}
-          onPress={() => navigation.navigate('MonthFigure', { month, figure: 'balance' })}
-        >
-          <FigureNote text={t('cards.balanceFormula')} />
-        </FigureCard>
       </Row>
+      <BalanceCard summary={summary} month={month} />
     </>
   );
 }

@@ -23,13 +23,9 @@ import { computePackageBalance } from '../packages';
 import { type Entry, type Package, packageEntriesQuery } from '../queries';
 import { closePackageWrite } from '../writes/packageWrites';
 
-function ClosePackageForm({
-  sessionPackage,
-  entries,
-}: {
-  sessionPackage: Package;
-  entries: Entry[];
-}): ReactNode {
+type ClosePackageFormProps = { sessionPackage: Package; entries: Entry[] };
+
+function ClosePackageForm({ sessionPackage, entries }: ClosePackageFormProps): ReactNode {
   const { t } = useTranslation('finances');
   const outbox = useOutbox();
   const { currentDate } = useAccountCalendar();

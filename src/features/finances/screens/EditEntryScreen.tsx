@@ -34,13 +34,9 @@ function SharedPaymentNote({ paymentId }: { paymentId: string }): ReactNode {
   );
 }
 
-function EditEntryForm({
-  initialEntry,
-  refusedItemId,
-}: {
-  initialEntry: Entry;
-  refusedItemId?: string;
-}): ReactNode {
+type EditEntryFormProps = { initialEntry: Entry; refusedItemId?: string };
+
+function EditEntryForm({ initialEntry, refusedItemId }: EditEntryFormProps): ReactNode {
   const { t } = useTranslation(['finances', 'common']);
   const navigation = useNavigation();
   const outbox = useOutbox();

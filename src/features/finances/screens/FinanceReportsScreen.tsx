@@ -7,20 +7,24 @@ import { QueryContent } from '@/components/data/QueryContent';
 import { SyncBanner } from '@/components/data/SyncBanner';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenContent } from '@/components/layout/ScreenContent';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SplitTitle } from '@/components/ui/SplitTitle';
+import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { type Patient, usePatientsById } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useServerQuery } from '@/sync/useServerQuery';
 
-import { MonthHeader } from '../components/MonthHeader';
+import { MonthButtons } from '../components/MonthButtons';
 import { ReportActions } from '../components/ReportActions';
 import { ReportTotals } from '../components/ReportTotals';
+import { formatMonthTitle } from '../entryTexts';
 import { reportQuery } from '../queries';
 
 type Report = Schemas['FinanceReport'];
@@ -82,13 +86,18 @@ function ReportContent({ report }: { report: Report }): ReactNode {
 }
 
 export function FinanceReportsScreen({ route }: ScreenProps<'FinanceReports'>): ReactNode {
+  const { t } = useTranslation('finances');
   const [month, setMonth] = useState(route.params.month);
   const query = useServerQuery(reportQuery, month);
   return (
     <Screen>
-      <MonthHeader month={month} exit="back" onChange={setMonth} />
+      <ScreenHeader title={t('reports.title')} exit="back" />
       <ScreenContent onRefresh={query.refetch}>
         <SyncBanner />
+        <Row gap="sm" justify="space-between">
+          <SplitTitle text={formatMonthTitle(month)} variant="heading" />
+          <MonthButtons month={month} onChange={setMonth} />
+        </Row>
         <QueryContent query={query}>{(report) => <ReportContent report={report} />}</QueryContent>
       </ScreenContent>
       {query.data && hasPayments(query.data) && <ReportActions month={month} />}

@@ -5,30 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/data/QueryContent';
 import { SyncBanner } from '@/components/data/SyncBanner';
 import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { CircleButton } from '@/components/ui/CircleButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Pill } from '@/components/ui/Pill';
+import { RowGroup, SectionLabel } from '@/components/ui/RowGroup';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutboxState } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
-import { getMonth } from '@/utils/plainDates';
+import { getMonth, type PlainMonth } from '@/utils/plainDates';
 
 import { EntryDayList } from '../components/EntryDayList';
-import { EntryFilters } from '../components/EntryFilters';
-import { MonthHeader } from '../components/MonthHeader';
+import { EntryFilterButton } from '../components/EntryFilterButton';
+import { FinanceShortcuts } from '../components/FinanceShortcuts';
+import { MonthButtons } from '../components/MonthButtons';
 import { SummaryCards } from '../components/SummaryCards';
-import { filterEntries, NO_FILTER } from '../entryDays';
+import { type EntryFilter, filterEntries } from '../entryFilters';
+import { formatMonthTitle } from '../entryTexts';
 import { monthEntriesQuery, summaryQuery } from '../queries';
 
 export function FinancesScreen(): ReactNode {
   const { t } = useTranslation('finances');
   const navigation = useNavigation();
   const { currentDate } = useAccountCalendar();
-  const [month, setMonth] = useState(getMonth(currentDate));
-  const [filter, setFilter] = useState(NO_FILTER);
+  // The tab stays mounted for days, so it follows the current month until another is selected.
+  const [selectedMonth, setSelectedMonth] = useState<PlainMonth>();
+  const month = selectedMonth ?? getMonth(currentDate);
+  const [filter, setFilter] = useState<EntryFilter>('all');
   const summary = useServerQuery(summaryQuery, month);
   const entries = useServerQuery(monthEntriesQuery, month);
   const hasEntries = Boolean(entries.data?.length);
@@ -49,45 +56,41 @@ export function FinancesScreen(): ReactNode {
         </Typography>
       )}
       <Row wraps align="flex-start">
-        <CircleButton
-          showsLabel
-          icon="albums-outline"
-          label={t('shortcuts.packages')}
-          onPress={() => navigation.navigate('Packages')}
-        />
-        <CircleButton
-          showsLabel
-          icon="receipt-outline"
-          label={t('shortcuts.invoices')}
-          onPress={() => navigation.navigate('Invoices')}
-        />
-        <CircleButton
-          showsLabel
-          icon="document-text-outline"
-          label={t('shortcuts.reports')}
-          onPress={() => navigation.navigate('FinanceReports', { month })}
-        />
+        <FinanceShortcuts month={month} />
+        {hasEntries && <EntryFilterButton filter={filter} onChange={setFilter} />}
       </Row>
-      {hasEntries && <EntryFilters filter={filter} onChange={setFilter} />}
+      {hasEntries && filter !== 'all' && (
+        <Row wraps justify="space-between">
+          <SectionLabel text={t(`filters.${filter}`)} />
+          <Pill role="button" icon="close" label={t('filters.clear')} onPress={() => setFilter('all')} />
+        </Row>
+      )}
     </>
   );
 
-  const emptyState = hasEntries ? (
-    <EmptyState icon="funnel" title={t('list.noResultsTitle')} message={t('list.noResultsMessage')}>
-      <ActionButton variant="secondary" label={t('list.clearFilters')} onPress={() => setFilter(NO_FILTER)} />
-    </EmptyState>
-  ) : (
+  // Under the cards, the illustration would not fit above the tab bar.
+  const emptyState = isMonthEmpty ? (
     <EmptyState icon="wallet" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
       <ActionButton label={t('list.addEntry')} onPress={openEntryForm} />
     </EmptyState>
+  ) : (
+    <RowGroup>
+      <InfoRow
+        icon={hasEntries ? 'funnel-outline' : 'wallet-outline'}
+        title={t('entryCount', { count: 0 })}
+        text={t(hasEntries ? 'list.noResultsMessage' : 'list.emptyMessage')}
+      />
+    </RowGroup>
   );
 
   return (
     <Screen>
-      <MonthHeader month={month} onChange={setMonth} />
+      <ScreenHeader title={formatMonthTitle(month)}>
+        <MonthButtons month={month} onChange={setSelectedMonth} />
+      </ScreenHeader>
       <EntryDayList
         query={{
-          data: entries.data && filterEntries(entries.data, filter, currentDate),
+          data: entries.data && filterEntries(entries.data, filter),
           error: entries.error,
           refetch: () => Promise.all([summary.refetch(), entries.refetch()]),
         }}

@@ -9,24 +9,27 @@ import type { ScreenProps } from '@/routes';
 import type { FinanceRoutes } from '@/routes/finances';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { formatMonth } from '@/utils/dateFormatting';
+import { sumCents } from '@/utils/money';
 
 import { EntryDayList } from '../components/EntryDayList';
 import { FigureCard } from '../components/FigureCard';
-import { sumSignedCents } from '../entries';
+import { isPayable, sumSignedCents } from '../entries';
 import { type Entry, monthEntriesQuery } from '../queries';
 
-const STATUSES_BY_FIGURE: Record<FinanceRoutes['MonthFigure']['figure'], Entry['status'][]> = {
-  received: ['received'],
-  expenses: ['paid'],
-  balance: ['received', 'paid'],
+const PREDICATES_BY_FIGURE: Record<FinanceRoutes['MonthFigure']['figure'], (entry: Entry) => boolean> = {
+  received: ({ status }) => status === 'received',
+  expenses: ({ status }) => status === 'paid',
+  payable: isPayable,
+  balance: ({ status }) => status !== 'pending',
 };
 
-/** Lists the settled entries that make up one of the month's cards. */
+/** Lists the entries that one of the month's figures sums. */
 export function MonthFigureScreen({ route }: ScreenProps<'MonthFigure'>): ReactNode {
   const { t } = useTranslation('finances');
   const { month, figure } = route.params;
   const query = useServerQuery(monthEntriesQuery, month);
-  const entries = query.data?.filter(({ status }) => STATUSES_BY_FIGURE[figure].includes(status));
+  const entries = query.data?.filter(PREDICATES_BY_FIGURE[figure]);
+  const sumEntries = figure === 'balance' ? sumSignedCents : sumCents;
   return (
     <Screen>
       <ScreenHeader title={t(`cards.${figure}`)} exit="back" />
@@ -34,13 +37,17 @@ export function MonthFigureScreen({ route }: ScreenProps<'MonthFigure'>): ReactN
         query={{ ...query, data: entries }}
         header={
           entries && (
-            <FigureCard label={formatMonth(month, 'monthYear')} cents={sumSignedCents(entries)}>
+            <FigureCard label={formatMonth(month, 'monthYear')} cents={sumEntries(entries)}>
               <Typography variant="secondary">{t(`figures.${figure}`)}</Typography>
             </FigureCard>
           )
         }
         emptyState={
-          <EmptyState icon="wallet" title={t('figures.emptyTitle')} message={t('figures.emptyMessage')} />
+          <EmptyState
+            icon="wallet"
+            title={t('figures.emptyTitle')}
+            message={t(figure === 'payable' ? 'figures.nothingPayable' : 'figures.nothingSettled')}
+          />
         }
       />
     </Screen>

@@ -17,7 +17,9 @@ import {
   convertToFormValues,
   DEFAULT_CATEGORIES,
   type EntryFormValues,
+  suggestPaymentDate,
 } from '../entryFormValues';
+import { useSuggestedValue } from '../useSuggestedValue';
 import { createEntryWrite } from '../writes/entryWrites';
 
 const TYPES = ['income', 'expense'] as const;
@@ -27,14 +29,21 @@ export function NewEntryScreen({ route }: ScreenProps<'NewEntry'>): ReactNode {
   const { patientId, month, refusedItemId } = route.params;
   const outbox = useOutbox();
   const { currentDate } = useAccountCalendar();
+  const patient = usePatient(patientId).data;
   const refusedInput = useRefusedInput(createEntryWrite, refusedItemId);
-  const suggestedFields = {
+  const initialFields = refusedInput ?? {
     patient: patientId,
-    amount: usePatient(patientId).data?.default_price ?? undefined,
+    amount: patient?.default_price ?? undefined,
     due_date: month && month !== getMonth(currentDate) ? getMonthRange(month).startDate : currentDate,
   };
-  const form = useForm({ defaultValues: convertToFormValues(refusedInput ?? suggestedFields, currentDate) });
-  const type = useWatch({ control: form.control, name: 'type' });
+  const form = useForm({
+    defaultValues: convertToFormValues(
+      initialFields,
+      suggestPaymentDate(initialFields.due_date, currentDate),
+    ),
+  });
+  const [type, dueDate] = useWatch({ control: form.control, name: ['type', 'due_date'] });
+  useSuggestedValue(form, 'payment_date', suggestPaymentDate(dueDate, currentDate));
 
   function changeType(newType: EntryFormValues['type']): void {
     form.setValue('type', newType);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +22,7 @@ import {
   suggestTotal,
 } from '../packageFormValues';
 import { MAX_SESSION_COUNT } from '../packages';
+import { useSuggestedValue } from '../useSuggestedValue';
 import { createPackageWrite } from '../writes/packageWrites';
 
 export function NewPackageScreen({ route: { params } }: ScreenProps<'NewPackage'>): ReactNode {
@@ -41,15 +42,7 @@ export function NewPackageScreen({ route: { params } }: ScreenProps<'NewPackage'
   const sessionCount = Number(sessionCountText);
   const sessionPrice = formatCents(Math.round(parseMaskedCents(totalAmount) / sessionCount));
   const suggestedTotal = suggestTotal(patientsById.get(patientId)?.default_price, sessionCount);
-  const appliedSuggestion = useRef('');
-
-  // The total follows the patient's price until the user types another.
-  useEffect(() => {
-    if (form.getValues('total_amount') === appliedSuggestion.current) {
-      form.setValue('total_amount', suggestedTotal, { shouldValidate: suggestedTotal !== '' });
-      appliedSuggestion.current = suggestedTotal;
-    }
-  }, [form, suggestedTotal]);
+  useSuggestedValue(form, 'total_amount', suggestedTotal);
 
   function createPackage(values: PackageFormValues): Promise<void> {
     const request = { id: refusedInput?.id ?? randomUUID(), ...convertToPackageFields(values) };

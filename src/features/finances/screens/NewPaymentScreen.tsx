@@ -22,13 +22,9 @@ import { type Entry, owedEntriesQuery } from '../queries';
 import { useMethodOptions } from '../useMethodOptions';
 import { createPaymentWrite } from '../writes/paymentWrites';
 
-function NewPaymentForm({
-  patientId,
-  initialEntries,
-}: {
-  patientId: string;
-  initialEntries: Entry[];
-}): ReactNode {
+type NewPaymentFormProps = { patientId: string; initialEntries: Entry[] };
+
+function NewPaymentForm({ patientId, initialEntries }: NewPaymentFormProps): ReactNode {
   const { t } = useTranslation('finances');
   const outbox = useOutbox();
   const methodOptions = useMethodOptions();

@@ -116,7 +116,7 @@ function UndoPaymentButton(settlement: Settlement): ReactNode {
   );
 }
 
-export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactNode {
+export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): ReactNode {
   const { t } = useTranslation('finances');
   const query = usePaymentEntries(route.params.paymentId);
   const entries = sortEntries(query.data ?? []);
@@ -140,7 +140,12 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactNode {
           </Row>
         </FigureCard>
         {payment.is_locked ? (
-          <Banner tone="info" icon="lock-closed-outline" message={t('errors.payment_locked')} />
+          <Banner
+            tone="info"
+            icon="lock-closed-outline"
+            message={t('errors.payment_locked')}
+            onPress={() => navigation.navigate('Invoices', { tab: 'documents' })}
+          />
         ) : (
           <PaymentPickers payment={payment} entries={entries} />
         )}

@@ -17,6 +17,7 @@ import { AmountRow } from '../components/AmountRow';
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
 import { ReceivableNotes } from '../components/FigureNotes';
+import { describeEntryCount } from '../entryTexts';
 import { patientBalancesQuery, receivableEntriesQuery, summaryQuery } from '../queries';
 
 const GROUPINGS = ['byPatient', 'byDueDate'] as const;
@@ -48,7 +49,7 @@ function PatientBalanceList({
               patient ? <Avatar name={patient.name} size={36} /> : <IconAvatar icon="wallet-outline" />
             }
             title={patient?.name ?? t('receivable.noPatient')}
-            subtitle={t('entryCount', { count: balance.entry_count })}
+            subtitle={describeEntryCount(balance)}
             cents={convertToCents(balance.owed_amount)}
             note={
               convertToCents(balance.overdue_amount) > 0 ? { text: overdueText, tone: 'danger' } : undefined
@@ -72,7 +73,7 @@ function ReceivableEntryList(listProps: ListProps): ReactNode {
       {...listProps}
       query={query}
       layout="grouped"
-      renderRow={(entry) => <EntryRow entries={[entry]} showsPatient showsDate />}
+      renderRow={(entry) => <EntryRow entries={[entry]} showsPatient showsDate={entry.session === null} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type OptimisticUpdate, updateQuery } from '@/sync/definitions';
 
-import { getEntryMonth, isReceivable } from '../entries';
+import { isListedInMonth, isReceivable } from '../entries';
 import {
   type Entry,
   entryByIdQuery,
@@ -18,7 +18,7 @@ type ListUpdater = (cachedEntries: Entry[], isListed: (entry: Entry) => boolean)
 function updateEntryLists(updateList: ListUpdater): OptimisticUpdate[] {
   return [
     updateQuery(monthEntriesQuery, (entries, month) =>
-      updateList(entries, (entry) => getEntryMonth(entry) === month),
+      updateList(entries, (entry) => isListedInMonth(entry, month)),
     ),
     updateQuery(owedEntriesQuery, (entries, id) =>
       updateList(entries, (entry) => isReceivable(entry) && entry.patient === id),

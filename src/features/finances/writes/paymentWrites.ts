@@ -11,7 +11,7 @@ import { formatDate } from '@/utils/dateFormatting';
 import { convertToDecimal, formatCents, sumCents } from '@/utils/money';
 import { prependRow, removeRow, updateRow } from '@/utils/rows';
 
-import { applyPayment } from '../entries';
+import { applyPayment, countEntries } from '../entries';
 import { describeEntry } from '../entryTexts';
 import { type Entry, patientPaymentsQuery } from '../queries';
 import { replaceCachedEntries } from './entryUpdates';
@@ -50,7 +50,7 @@ export const createPaymentWrite: WriteDefinition<Settlement & { sessionId?: stri
   getRowIds,
   getCreatedId: ({ payment }) => payment.id,
   getOptimisticUpdates({ payment, entries }) {
-    const row = { ...payment, amount: convertToDecimal(sumCents(entries)), entry_count: entries.length };
+    const row = { ...payment, amount: convertToDecimal(sumCents(entries)), ...countEntries(entries) };
     return [
       ...replaceCachedEntries(entries.map((entry) => applyPayment(entry, payment))),
       updateQuery(patientPaymentsQuery, (rows, patientId) =>

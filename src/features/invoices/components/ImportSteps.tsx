@@ -13,13 +13,9 @@ import type { ReceiptFileActions } from '../useReceiptFileActions';
 
 const STEP_NAMES = ['send', 'import', 'confirm'] as const;
 
-export function ImportSteps({
-  file,
-  actions,
-}: {
-  file: ReceiptFile;
-  actions: ReceiptFileActions;
-}): ReactNode {
+type ImportStepsProps = { file: ReceiptFile; actions: ReceiptFileActions };
+
+export function ImportSteps({ file, actions }: ImportStepsProps): ReactNode {
   const { t } = useTranslation('invoices');
   const { formatInstant } = useAccountCalendar();
   const styles = useStyles();

@@ -33,7 +33,7 @@ export function IssueDocumentsScreen({ navigation, route }: ScreenProps<'IssueDo
   });
   const query = useServerQuery(invoicePreviewQuery, paymentIds);
   const { data: preview, refetch } = query;
-  // She returns here from the screens that supply the missing items.
+  // The user returns here from the screens that supply the missing items.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   if (!preview) {

@@ -21,9 +21,10 @@ const APPEARANCES: Record<Outcome, { icon: IconName; tone: Tone }> = {
   cancelled: { icon: 'close', tone: 'danger' },
 };
 
-function listOutcomes({ kind, state, is_external }: Invoice): Outcome[] {
+function listOutcomes({ kind, state, is_external, payments }: Invoice): Outcome[] {
   if (state === 'rejected') {
-    return ['issued_elsewhere'];
+    // The payments of a rejected document are unlocked, so they may have been undone.
+    return payments.length > 0 ? ['issued_elsewhere'] : [];
   }
   if (state === 'cancelled' || (kind === 'nfse' && !is_external)) {
     return [];

@@ -23,7 +23,7 @@ const FILTERS = ['all', 'health_receipt', 'nfse'] as const;
 
 type Filter = (typeof FILTERS)[number];
 
-/** Without tax settings she issues only receipts, and a company issues only NFS-e. */
+/** An account without tax settings issues only receipts, and a company issues only NFS-e. */
 function getDefaultFilter(settings: TaxSettings | undefined): Filter {
   if (!settings?.city_code) {
     return 'health_receipt';

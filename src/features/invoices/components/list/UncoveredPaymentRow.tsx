@@ -7,6 +7,7 @@ import { AmountLine } from '@/components/ui/AmountLine';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
+import { describeEntryCount } from '@/features/finances/entryTexts';
 import { usePatient } from '@/features/patients/queries';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { SPACING } from '@/theme';
@@ -31,7 +32,6 @@ export function UncoveredPaymentRow({ payment, isSelected, onToggle }: Uncovered
   const { t } = useTranslation('invoices');
   const { currentDate } = useAccountCalendar();
   const patient = usePatient(payment.patient ?? undefined).data;
-  const sessionsText = payment.session_count > 0 && t('list.sessionCount', { count: payment.session_count });
   return (
     <CheckboxRow isSelected={isSelected} onToggle={onToggle}>
       <AmountLine
@@ -40,7 +40,7 @@ export function UncoveredPaymentRow({ payment, isSelected, onToggle }: Uncovered
       />
       <Row wraps justify="space-between" style={styles.details}>
         <Typography variant="secondary">
-          {joinDetails(formatShortDate(payment.date, currentDate), sessionsText)}
+          {joinDetails(formatShortDate(payment.date, currentDate), describeEntryCount(payment))}
         </Typography>
         <Typography variant="secondary" color="warning">
           {t(`list.missing.${getMissingKind(payment)}`)}
