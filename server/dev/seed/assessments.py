@@ -1,16 +1,15 @@
 import uuid
-from datetime import datetime, timedelta
 from random import Random
 
+from dev.seed.clock import get_past_instant, set_clock
 from enquadre.assessments.invitations import create_invitation
 from enquadre.assessments.models import AssessmentSource
 from enquadre.assessments.results import record_result
 from enquadre.assessments.scales import Scale, get_scale
 from enquadre.assessments.scoring import Answers
-from enquadre.core.account_scope import get_active_account
 from enquadre.patients.models import Patient
 
-RESULT_INTERVAL = timedelta(weeks=2)
+RESULT_INTERVAL_DAYS = 14
 
 # Patient, scale, days since the latest result, and the scores from the oldest to the latest.
 SCORE_SERIES = [
@@ -33,27 +32,26 @@ def seed_assessments() -> None:
                 scale_id=scale_id,
                 answers=generate_answers(get_scale(scale_id), score=score),
                 source=AssessmentSource.IN_PERSON,
-                taken_at=get_past_instant(age_days=age_days) - index * RESULT_INTERVAL,
+                taken_at=get_past_instant(
+                    age_days=age_days + index * RESULT_INTERVAL_DAYS, hour=10, minute=40
+                ),
             )
-    record_result(
-        result_id=uuid.uuid4(),
-        patient=patients_by_name["Ana Beatriz Lopes"],
-        scale_id="phq9",
-        answers=generate_answers(get_scale("phq9"), score=12) | {"9": 1, "difficulty": 2},
-        source=AssessmentSource.LINK,
-        taken_at=get_past_instant(age_days=1),
-    )
-    create_invitation(
-        invitation_id=uuid.uuid4(),
-        patient=patients_by_name["Marina Albuquerque"],
-        scale_id="pcl5",
-        sends_on_whatsapp=False,
-    )
-
-
-def get_past_instant(*, age_days: int) -> datetime:
-    account = get_active_account()
-    return account.get_day_start(account.get_current_date()) + timedelta(days=-age_days, hours=10, minutes=40)
+    flagged_at = get_past_instant(age_days=1, hour=20, minute=35)
+    with set_clock(flagged_at):
+        record_result(
+            result_id=uuid.uuid4(),
+            patient=patients_by_name["Ana Beatriz Lopes"],
+            scale_id="phq9",
+            answers=generate_answers(get_scale("phq9"), score=12) | {"9": 1, "difficulty": 2},
+            source=AssessmentSource.LINK,
+            taken_at=flagged_at,
+        )
+        create_invitation(
+            invitation_id=uuid.uuid4(),
+            patient=patients_by_name["Marina Albuquerque"],
+            scale_id="pcl5",
+            sends_on_whatsapp=False,
+        )
 
 
 def generate_answers(scale: Scale, *, score: int) -> Answers:

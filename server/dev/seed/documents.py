@@ -1,10 +1,8 @@
 from datetime import timedelta
 from typing import Any
 
-import time_machine
-from django.utils import timezone
-
 from dev.certificates import install_test_certificate
+from dev.seed.clock import get_past_instant, set_clock
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.models import EmailState, OutgoingEmail
@@ -19,19 +17,19 @@ SIGNER_IP = "203.0.113.24"
 def seed_documents() -> None:
     """Create one document in each state."""
     PracticeAddress.objects.create(address="Rua Harmonia, 480, sala 32, Vila Madalena", city="São Paulo")
-    with travel_back(day_count=143):
+    with set_clock(get_past_instant(age_days=143, hour=18, minute=20)):
         send_and_sign(create_draft("Marina Albuquerque", Template.CONTRACT))
-    with travel_back(day_count=21):
+    with set_clock(get_past_instant(age_days=21, hour=13, minute=5)):
         document = create_draft("Thiago Sampaio", Template.CONTRACT)
         send_document(document, sends_on_whatsapp=False)
         decline_document(document, signer_name="Thiago Sampaio", signer_ip=SIGNER_IP)
-    with travel_back(day_count=9):
+    with set_clock(get_past_instant(age_days=9, hour=16, minute=10)):
         send_document(create_draft("Bento Figueiredo", Template.CONTRACT), sends_on_whatsapp=False)
 
     account = get_active_account()
     if account.plan == Account.Plan.PERFORMANCE:
         install_test_certificate()
-    with travel_back(day_count=3):
+    with set_clock(get_past_instant(age_days=3, hour=11, minute=15)):
         end_date = account.get_current_date()
         declaration = create_draft(
             "Marina Albuquerque",
@@ -43,20 +41,16 @@ def seed_documents() -> None:
         send_and_sign(declaration)
     OutgoingEmail.objects.update(state=EmailState.SENT, body="")
 
-    # This link reaches /dev/whatsapp and /dev/mail, where it can be opened.
-    send_document(create_draft("Rafael Nogueira", Template.CONTRACT), sends_on_whatsapp=True)
-    create_draft(
-        "Luíza Carvalho",
-        Template.CERTIFICATE,
-        condition="ansiedade intensa, com prejuízo do sono, que recomenda 5 dias de afastamento",
-        purpose="justificar ausência no trabalho",
-        validity_days=15,
-    )
-
-
-def travel_back(*, day_count: int) -> time_machine.travel:
-    """Sent documents freeze the time in their text, so it cannot be backdated afterwards."""
-    return time_machine.travel((timezone.now() - timedelta(days=day_count)).timestamp())
+    with set_clock(get_past_instant(age_days=1, hour=17, minute=40)):
+        # This link reaches /dev/whatsapp and /dev/mail, where it can be opened.
+        send_document(create_draft("Rafael Nogueira", Template.CONTRACT), sends_on_whatsapp=True)
+        create_draft(
+            "Luíza Carvalho",
+            Template.CERTIFICATE,
+            condition="ansiedade intensa, com prejuízo do sono, que recomenda 5 dias de afastamento",
+            purpose="justificar ausência no trabalho",
+            validity_days=15,
+        )
 
 
 def create_draft(patient_name: str, template: Template, **inputs: Any) -> Document:

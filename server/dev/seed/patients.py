@@ -37,6 +37,8 @@ PATIENTS = [
     ("Henrique Barros", 47, 220),
     ("Cecília Duarte", 55, 220),
 ]
+# This patient has a record with every section filled, and attended every session.
+SHOWCASE_PATIENT_NAME = "Marina Albuquerque"
 GUARDIAN_NAMES = {"Bento Figueiredo": "Carla Figueiredo", "Sofia Yamamoto": "Akemi Yamamoto"}
 PAYER_NAMES = {"Caio Menezes": "Roberto Menezes"}
 ARCHIVED_NAMES = {"Henrique Barros", "Cecília Duarte"}

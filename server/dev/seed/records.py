@@ -3,6 +3,7 @@ from datetime import timedelta
 from itertools import cycle
 
 from dev.seed import record_texts
+from dev.seed.clock import get_past_instant, set_clock
 from enquadre.core.account_scope import get_active_account
 from enquadre.patient_links.models import PatientLink
 from enquadre.patient_links.services import LINK_LIFETIME
@@ -13,6 +14,8 @@ from enquadre.records.models import NOTE_TEXT_FIELDS, Anamnesis, Formulation, Pr
 from enquadre.records.revisions import save_revision
 from enquadre.scheduling.models import Session
 from enquadre.scheduling.statuses import SessionStatus
+
+EDIT_DELAY = timedelta(hours=7, minutes=25)
 
 
 def seed_records() -> None:
@@ -25,7 +28,8 @@ def seed_records() -> None:
     seed_past_anamnesis(patients["Marina Albuquerque"], answers=record_texts.ADULT_ANSWERS)
     seed_past_anamnesis(patients["Bento Figueiredo"], answers=record_texts.CHILD_ANSWERS)
     seed_past_anamnesis(patients["Thiago Sampaio"], answers=None)
-    create_anamnesis(patients["Luíza Carvalho"])
+    with set_clock(get_past_instant(age_days=1, hour=12, minute=55)):
+        create_anamnesis(patients["Luíza Carvalho"])
 
 
 def build_notes(patient: Patient) -> list[ProgressNote]:
@@ -51,7 +55,7 @@ def build_notes(patient: Patient) -> list[ProgressNote]:
 
 
 def seed_revisions(patient: Patient) -> None:
-    """Give `patient` an edited formulation, and make her latest note an edited summary of a recording."""
+    """Give `patient` an edited formulation, and make the latest note an edited summary of a recording."""
     written_at = patient.created_at + timedelta(weeks=3)
     formulation = Formulation.objects.create(
         patient=patient,
@@ -70,9 +74,10 @@ def seed_revisions(patient: Patient) -> None:
 
 
 def edit_text(text: ProgressNote | Formulation, **fields: object) -> None:
-    save_revision(
-        text, revision_id=uuid.uuid4(), base_revision_id=text.revision_id, conflicting_text=None, **fields
-    )
+    with set_clock(text.created_at + EDIT_DELAY):
+        save_revision(
+            text, revision_id=uuid.uuid4(), base_revision_id=text.revision_id, conflicting_text=None, **fields
+        )
 
 
 def create_anamnesis(patient: Patient) -> Anamnesis:

@@ -1,6 +1,8 @@
 from datetime import datetime, timedelta
 from random import Random
 
+from dev.seed.clock import move_before_holiday
+from dev.seed.patients import SHOWCASE_PATIENT_NAME
 from enquadre.core.account_scope import get_active_account
 from enquadre.patients.models import Patient
 from enquadre.scheduling.models import Modality, RecurrenceRule, Series, Session
@@ -42,7 +44,11 @@ def seed_sessions() -> None:
             Session.objects.filter(patient=patient, start=start).update(status=status)
         else:
             create_series_through(next(other_starts), patient=patient, index=index)
-    resolve_sessions_before(day_start)
+
+    past_sessions = Session.objects.filter(start__lt=day_start).order_by("-start")
+    complete_sessions(list(past_sessions.filter(patient__name=SHOWCASE_PATIENT_NAME)))
+    resolve_sessions_at_random(list(past_sessions.exclude(patient__name=SHOWCASE_PATIENT_NAME)))
+    past_sessions.update(previous_status=SessionStatus.CONFIRMED)
 
 
 def create_series_through(start: datetime, *, patient: Patient, index: int) -> None:
@@ -64,15 +70,20 @@ def create_series_through(start: datetime, *, patient: Patient, index: int) -> N
     Patient.objects.filter(id=patient.id).update(created_at=series.start - timedelta(days=5))
 
 
-def resolve_sessions_before(instant: datetime) -> None:
+def complete_sessions(sessions: list[Session]) -> None:
+    for session in sessions:
+        session.start = move_before_holiday(session.start)
+        session.status = SessionStatus.DONE
+    Session.objects.bulk_update(sessions, ["start", "status"])
+
+
+def resolve_sessions_at_random(sessions: list[Session]) -> None:
     random = Random(0)
-    sessions = list(Session.objects.filter(start__lt=instant).order_by("-start"))
     for index, session in enumerate(sessions):
         [final_status] = random.choices(
             [SessionStatus.DONE, SessionStatus.CANCELLED, SessionStatus.MISSED], [88, 8, 4]
         )
         session.status = SessionStatus.CONFIRMED if index < UNRESOLVED_SESSION_COUNT else final_status
-        session.previous_status = SessionStatus.CONFIRMED
         if is_holiday(get_active_account().convert_to_local_date(session.start)):
             session.status = SessionStatus.CANCELLED
-    Session.objects.bulk_update(sessions, ["status", "previous_status"])
+    Session.objects.bulk_update(sessions, ["status"])
