@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EdgeFade } from '@/components/layout/EdgeFade';
+import { useToastClearance } from '@/components/overlays/toastClearance';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -22,7 +23,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+    <View
+      role="tablist"
+      onLayout={useToastClearance()}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
+    >
       <EdgeFade />
       {state.routes.map((route, index) => {
         const { labelKey, icon } = TABS[route.name as keyof TabRoutes];

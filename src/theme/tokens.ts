@@ -4,6 +4,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { field: 14, card: 18, sheet: 26, full: 999 } as const;
 export const SIZE = { touchTarget: 44, field: 50, button: 52, floatingButton: 58 } as const;
 
+export const ANIMATION_DURATION_MS = 180;
+
 export const FONT_FAMILY = {
   regular: 'DMSans_400Regular',
   medium: 'DMSans_500Medium',

@@ -2,17 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, SPACING } from '@/theme';
+import { createStyleHook, MAX_PINNED_FONT_SCALE, MaxFontScaleContext, SPACING } from '@/theme';
 
 import { EdgeFade } from './EdgeFade';
+import { useToastClearance } from '../overlays/toastClearance';
 
 /** Pins the screen's main actions above the home bar. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   return (
-    <View style={[useStyles().footer, { paddingBottom }]}>
+    <View
+      testID="screen-footer"
+      onLayout={useToastClearance()}
+      style={[useStyles().footer, { paddingBottom }]}
+    >
       <EdgeFade />
-      {children}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

@@ -5,13 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, RADIUS, SPACING } from '@/theme';
+import { ANIMATION_DURATION_MS, createStyleHook, RADIUS, SPACING } from '@/theme';
 
 import { CircleButton } from '../ui/CircleButton';
 import { Row } from '../ui/Stack';
 import { Typography } from '../ui/Typography';
-
-const ANIMATION_DURATION_MS = 180;
 
 type BottomSheetProps = {
   title: string;

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
+import { useToast } from './ToastProvider';
 import { Column } from '../ui/Stack';
 
 /** Renders an overlay until it calls `close`. Resolves to the value passed, which is undefined for a dismissal. */
@@ -16,18 +17,24 @@ const OverlayContext = createContext<OpenOverlay | null>(null);
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [overlays, setOverlays] = useState<{ id: number; element: ReactNode }[]>([]);
   const lastId = useRef(0);
+  const setToast = useToast();
 
-  const openOverlay: OpenOverlay = useCallback((render) => {
-    Keyboard.dismiss();
-    const id = ++lastId.current;
-    return new Promise((resolve) => {
-      const element = render((result) => {
-        setOverlays((current) => current.filter((overlay) => overlay.id !== id));
-        resolve(result);
+  const openOverlay: OpenOverlay = useCallback(
+    (render) => {
+      Keyboard.dismiss();
+      // An earlier action's Undo would cover the overlay, and seem to belong to it.
+      setToast(undefined);
+      const id = ++lastId.current;
+      return new Promise((resolve) => {
+        const element = render((result) => {
+          setOverlays((current) => current.filter((overlay) => overlay.id !== id));
+          resolve(result);
+        });
+        setOverlays((current) => [...current, { id, element }]);
       });
-      setOverlays((current) => [...current, { id, element }]);
-    });
-  }, []);
+    },
+    [setToast],
+  );
 
   return (
     <OverlayContext value={openOverlay}>

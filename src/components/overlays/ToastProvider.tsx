@@ -1,30 +1,19 @@
 import { createContext, type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyleHook, RADIUS, SIZE, SPACING } from '@/theme';
 import { useRequiredContext } from '@/utils/useRequiredContext';
 
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
-import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
+import { type Toast, ToastView } from './ToastView';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-// Clears the tab bar with its floating button, and a footer of two buttons.
-const BOTTOM_OFFSET = 144;
 
-type Toast = { message: string; isError?: boolean; onUndo?: () => void };
+/** Replaces the current toast. Passing undefined hides it. */
+type SetToast = (toast: Toast | undefined) => void;
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const [toast, setToast] = useState<Toast>();
 
   useEffect(() => {
@@ -39,55 +28,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function undoAction(): void {
-    toast?.onUndo?.();
-    setToast(undefined);
-  }
-
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && (
-        <Animated.View
-          role="status"
-          pointerEvents="box-none"
-          entering={FadeInDown.duration(180)}
-          style={[styles.toast, { bottom }]}
-        >
-          <Row isFlexible gap="sm" style={styles.message}>
-            <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="onPrimary" />
-            <Typography variant="control" color="onPrimary">
-              {toast.message}
-            </Typography>
-          </Row>
-          {toast.onUndo && (
-            <Touchable onPress={undoAction} style={styles.undoButton}>
-              <Typography variant="rowTitle" color="onPrimary">
-                {t('actions.undo')}
-              </Typography>
-            </Touchable>
-          )}
-        </Animated.View>
-      )}
+      {toast && <ToastView toast={toast} onHide={() => setToast(undefined)} />}
     </ToastContext>
   );
 }
 
-export function useToast(): (toast: Toast) => void {
+export function useToast(): SetToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }
-
-const useStyles = createStyleHook((palette) => ({
-  toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    flexDirection: 'row',
-    minHeight: SIZE.field,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.primary,
-    boxShadow: palette.shadow.raised,
-  },
-  message: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, pointerEvents: 'none' },
-  undoButton: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
-}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, RADIUS, SIZE, SPACING } from '@/theme';
+import { createStyleHook, RADIUS, SIZE, SPACING, useIsLargeText } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -28,12 +28,13 @@ export function CircleButton({
   showsLabel,
 }: CircleButtonProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={showsLabel && styles.labeled}
+      style={showsLabel && [styles.labeled, isLargeText && styles.largeLabeled]}
     >
       <View style={[styles.circle, isPrimary && styles.primary]}>
         <Icon name={icon} color={isPrimary ? 'onPrimary' : 'text'} />
@@ -50,7 +51,12 @@ export function CircleButton({
 
 const useStyles = createStyleHook((palette) => ({
   labeled: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+<<<<<<< HEAD
   label: { fontSize: 12.5 },
+=======
+  largeLabeled: { padding: SPACING.sm },
+  label: { fontSize: 13 },
+>>>>>>> 4adba06 (Fit the shared components to large text, and anchor toasts)
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

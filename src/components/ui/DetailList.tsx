@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SPACING } from '@/theme';
+
 import { Row } from './Stack';
 import { Typography } from './Typography';
 
@@ -10,7 +12,7 @@ export function DetailList({ details }: { details: Detail[] }): ReactNode {
   return details
     .filter(({ value }) => value)
     .map(({ label, value }) => (
-      <Row key={label} wraps gap="xs" justify="space-between">
+      <Row key={label} wraps justify="space-between" style={{ columnGap: SPACING.md }}>
         <Typography variant="secondary">{label}</Typography>
         <Typography selectable>{value}</Typography>
       </Row>

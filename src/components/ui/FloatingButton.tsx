@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createStyleHook, RADIUS, SIZE, SPACING } from '@/theme';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useToastClearance } from '../overlays/toastClearance';
 
 /** The bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = SIZE.floatingButton + SPACING.xxl;
@@ -11,18 +13,19 @@ export const FLOATING_BUTTON_CLEARANCE = SIZE.floatingButton + SPACING.xxl;
 type FloatingButtonProps = { label: string; onPress: () => void };
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={useStyles().button}>
-      <Icon name="add" size={28} color="onPrimary" />
-    </Touchable>
+    <View onLayout={useToastClearance()} style={styles.container}>
+      <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+        <Icon name="add" size={28} color="onPrimary" />
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
+  container: { position: 'absolute', right: SPACING.lg, bottom: 0, paddingBottom: SPACING.md },
   button: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
     width: SIZE.floatingButton,

@@ -52,6 +52,7 @@ const useStyles = createStyleHook((palette) => ({
   pill: {
     minHeight: 38,
     paddingHorizontal: SPACING.md + 2,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.full,
     borderWidth: 1,
     borderColor: palette.cardBorder,

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext, SPACING } from '@/theme';
 
 import { Pill } from './Pill';
 import type { Option } from './SegmentedControl';
@@ -34,17 +34,19 @@ export function PillTabs<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => (
-        <Pill
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
-          }
-        />
-      ))}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {options.map((option) => (
+          <Pill
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+            }
+          />
+        ))}
+      </MaxFontScaleContext>
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, SIZE, SPACING } from '@/theme';
+import { createStyleHook, SIZE, SPACING, useIsLargeText } from '@/theme';
 
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View style={[styles.pill, isLargeText && styles.largePill, isSelected && styles.selectedPill]}>
               <Typography variant="control" color={isSelected ? 'onPrimary' : 'text'} isCentered>
                 {option.label}
               </Typography>
@@ -60,5 +61,6 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: SIZE.touchTarget / 2,
   },
+  largePill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   selectedPill: { backgroundColor: palette.primary },
 }));

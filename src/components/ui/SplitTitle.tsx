@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { FONT_FAMILY, MAX_CONTROL_FONT_SCALE, TEXT_VARIANTS } from '@/theme';
+import { FONT_FAMILY, TEXT_VARIANTS } from '@/theme';
 
 import { Typography } from './Typography';
 
@@ -30,12 +30,7 @@ export function SplitTitle({
     fontSize: TEXT_VARIANTS[variant].fontSize * SERIF_SCALE,
   };
   return (
-    <Typography
-      role="heading"
-      variant={variant}
-      isCentered={isCentered}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-    >
+    <Typography role="heading" variant={variant} isCentered={isCentered}>
       {sansPart}
       {serifPart ? <Text style={serifStyle}>{separator + serifPart}</Text> : null}
     </Typography>

@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type Palette, TEXT_VARIANTS, type TextVariant, type Tone, usePalette } from '@/theme';
+import {
+  MAX_FONT_SCALES,
+  MaxFontScaleContext,
+  type Palette,
+  TEXT_VARIANTS,
+  type TextVariant,
+  type Tone,
+  usePalette,
+} from '@/theme';
 
 export type ForegroundColor = 'text' | 'textSecondary' | 'accentText' | 'onPrimary' | Tone;
 
@@ -24,6 +32,7 @@ export function Typography({
   const textColor = getForegroundColor(usePalette(), color ?? defaultColor);
   return (
     <Text
+      maxFontSizeMultiplier={use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant]}
       style={[
         TEXT_VARIANTS[variant],
         { color: textColor, flexShrink: 1 },
