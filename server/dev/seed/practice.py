@@ -1,6 +1,10 @@
 """Sample data, relative to today. Each seed function fills the active account."""
 
+from datetime import timedelta
+
 from django.db import transaction
+from django.db.models import F
+from django.utils import timezone
 
 from dev.seed import accounts
 from dev.seed.assessments import seed_assessments
@@ -15,8 +19,10 @@ from dev.seed.sessions import seed_sessions
 from dev.seed.supervision import seed_supervision
 from enquadre.accounts.models import Account
 from enquadre.core.account_scope import activate_account_scope
+from enquadre.notifications.models import Notification
 
 BASIC_PATIENT_COUNT = 5
+MAX_UNREAD_AGE = timedelta(days=4)
 
 
 @transaction.atomic
@@ -45,3 +51,6 @@ def seed_practice(*, patient_count: int, area_code: int) -> None:
     seed_recordings()
     seed_finances()
     seed_documents()
+    Notification.objects.filter(created_at__lt=timezone.now() - MAX_UNREAD_AGE).update(
+        read_at=F("created_at")
+    )
