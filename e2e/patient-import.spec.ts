@@ -48,7 +48,7 @@ test('a second import of the same file offers nothing', async ({ page }) => {
   await expect(getButton(page, 'Nothing to import')).toBeDisabled();
 });
 
-test('an import follows the chosen mapping and consent', async ({ page, account }) => {
+test('an import applies the options chosen in the preview', async ({ page, account }) => {
   await chooseSpreadsheet(page, 'Quem;Celular\nJoão Lima;11 98765-4321');
   await getButton(page, /^Quem/).click();
   await getButton(page, 'Name').click();

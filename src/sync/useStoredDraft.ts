@@ -21,7 +21,8 @@ export function useStoredDraft<Values>(name: string): StoredDraft<Values> | unde
           name,
           draft: {
             initialValues,
-            saveValues: (values) => void store.writeEntry('drafts', name, values),
+            // `useStorageError` reports a failure.
+            saveValues: (values) => void store.writeEntry('drafts', name, values).catch(() => undefined),
             removeValues: () => store.removeEntry('drafts', name),
           },
         }),

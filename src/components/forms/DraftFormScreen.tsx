@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useStorageError } from '@/sync/useStorageError';
 import { type StoredDraft, useStoredDraft } from '@/sync/useStoredDraft';
 
 import { FormScreen, SUBMIT_CANCELLED } from './FormScreen';
@@ -38,6 +39,7 @@ function DraftForm<Values extends FieldValues>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
+  const storageError = useStorageError();
   const [savedValues] = useState(latestSavedValues);
   const form = useDraftForm<Values>(draft, savedValues, { storesOnlyChanges });
   const hasDraft = useFormState({ control: form.control }).isDirty || draft.initialValues !== undefined;
@@ -65,7 +67,7 @@ function DraftForm<Values extends FieldValues>({
     <FormScreen {...formScreenProps} form={form} keepsDraft onSubmit={submitDraft}>
       <ListRow
         title={subject.name}
-        subtitle={t(hasDraft ? 'drafts.stored' : 'drafts.hint')}
+        subtitle={t(hasDraft && !storageError ? 'drafts.stored' : 'drafts.hint')}
         leading={subject.avatar}
         trailing={
           hasDraft && <CircleButton icon="trash-outline" label={t('drafts.discard')} onPress={discardDraft} />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStorageError } from '@/sync/useStorageError';
 import { SPACING } from '@/theme';
 import { playCommitHaptic } from '@/utils/haptics';
 
@@ -66,7 +67,9 @@ export function FormScreen<Values extends FieldValues>({
   const [footerHeight, setFooterHeight] = useState(0);
   const hiddenInset = Math.max(useSafeAreaInsets().bottom - SPACING.lg, 0);
 
-  usePreventRemove(isDirty && !isSubmitted && !keepsDraft, ({ data }) => {
+  const isDraftUnstored = useStorageError() !== undefined && keepsDraft === true;
+
+  usePreventRemove(isDirty && !isSubmitted && (!keepsDraft || isDraftUnstored), ({ data }) => {
     void askConfirmation({
       title: t('discardChanges.title'),
       message: t('discardChanges.message'),
@@ -120,6 +123,7 @@ export function FormScreen<Values extends FieldValues>({
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter>
+          {isDraftUnstored && <Banner tone="danger" message={t('drafts.notStored')} />}
           {Object.keys(errors).length > 0 && (
             <Banner tone="danger" message={errors.root?.message ?? t('errors.invalid_input')} />
           )}

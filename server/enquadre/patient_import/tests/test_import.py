@@ -122,7 +122,7 @@ def test_import_stores_every_mapped_field(api_client):
     )
 
 
-def test_import_skips_duplicate_and_bad_rows(api_client):
+def test_import_creates_only_new_rows(api_client):
     assert import_file(api_client, CLINIC_CSV)["imported_count"] == Patient.objects.count() == 5
 
 

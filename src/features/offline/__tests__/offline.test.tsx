@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
+import { fillField, pressButton } from '@test/actions';
 import { buildSession } from '@test/factories/sessions';
 import { createErrorResponse } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
@@ -21,9 +21,37 @@ async function openRefusedStatusChange() {
   await pressButton(/1 change was not accepted/);
 }
 
-it('reports a change that the phone could not store', async () => {
+async function renderWithFullStorage() {
   const { services } = await renderSessionDetail();
-  services.keyValueStorage.setItem = () => Promise.reject(new Error('database or disk is full'));
+  return jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+}
+
+async function typeUnstoredDraft() {
+  const setItem = await renderWithFullStorage();
+  await pressButton('Write a note');
+  await fillField('Main complaint', 'Insônia');
+  await screen.findByText(/draft is not saved/);
+  return setItem;
+}
+
+it('asks before closing an editor whose draft was not stored', async () => {
+  await typeUnstoredDraft();
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+it('removes the warning once the draft is stored', async () => {
+  (await typeUnstoredDraft()).mockRestore();
+
+  await fillField('Main complaint', 'Insônia inicial');
+
+  await waitFor(() => expect(screen.queryByText(/draft is not saved/)).toBeNull());
+});
+
+it('reports a change that the phone could not store', async () => {
+  await renderWithFullStorage();
 
   await pressButton('Reschedule');
   await pressButton('Save');
