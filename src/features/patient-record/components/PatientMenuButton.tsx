@@ -8,6 +8,8 @@ import { usePatientErasure } from '@/features/account-data/usePatientErasure';
 import type { Patient } from '@/features/patients/queries';
 import { updatePatientWrite } from '@/features/patients/writes';
 import { useUnsentRecordings } from '@/features/recordings/useUnsentRecordings';
+import { useUpcomingSummary } from '@/features/scheduling/useUpcomingSummary';
+import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { formatDate } from '@/utils/dateFormatting';
 import { formatPhone } from '@/utils/phone';
@@ -20,6 +22,8 @@ export function PatientMenuButton({ patient }: { patient: Patient }): ReactNode 
   const navigation = useNavigation();
   const outbox = useOutbox();
   const showToast = useToast();
+  const { formatInstant, toLocal } = useAccountCalendar();
+  const nextStart = useUpcomingSummary(patient.id)?.next_start;
   const { archivePatient, restorePatient } = usePatientArchiving(patient);
   const erasePatient = usePatientErasure();
   const { eraseRecordings } = useUnsentRecordings();
@@ -49,6 +53,17 @@ export function PatientMenuButton({ patient }: { patient: Patient }): ReactNode 
           label: t('menu.edit'),
           description: formatPhone(patient.phone),
           onPress: () => navigation.navigate('EditPatient', { patientId }),
+        },
+        nextStart !== undefined && {
+          icon: 'time-outline',
+          label: t('menu.showNextSession'),
+          description: formatInstant(nextStart),
+          onPress: () =>
+            navigation.navigate(
+              'Tabs',
+              { screen: 'Agenda', params: { date: toLocal(nextStart).date } },
+              { pop: true },
+            ),
         },
         !patient.archived && {
           icon: 'calendar-clear-outline',
