@@ -51,12 +51,8 @@ export function CircleButton({
 
 const useStyles = createStyleHook((palette) => ({
   labeled: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
-<<<<<<< HEAD
   label: { fontSize: 12.5 },
-=======
   largeLabeled: { padding: SPACING.sm },
-  label: { fontSize: 13 },
->>>>>>> 4adba06 (Fit the shared components to large text, and anchor toasts)
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
