@@ -58,7 +58,8 @@ CLOSING_NOTE = (
 )
 TRANSCRIPT = (
     "Como foi a sua semana?\n\n"
-    "Teve altos e baixos. Na terça e na quinta eu tinha apresentação, e nas duas vésperas quase não dormi.\n\n"
+    "Teve altos e baixos. Na terça e na quinta eu tinha apresentação, "
+    "e nas duas vésperas quase não dormi.\n\n"
     "E o que passava pela sua cabeça nessas horas?\n\n"
     "Que eu ia travar. Aí lembrei da respiração, fiz por uns cinco minutos e melhorou."
 )
@@ -66,7 +67,8 @@ FORMULATION = (
     "Demanda\nAnsiedade em situações de avaliação, com insônia inicial, agravada desde a promoção.\n\n"
     "Hipóteses\nCresceu em uma família que valorizava o desempenho e cedo assumiu o cuidado dos irmãos. "
     "Formou a crença “só tenho valor se não errar”.\n\n"
-    "Manutenção\nO excesso de preparação e a evitação aliviam a curto prazo e impedem que teste as previsões.\n\n"
+    "Manutenção\nO excesso de preparação e a evitação aliviam a curto prazo "
+    "e impedem que teste as previsões.\n\n"
     "Recursos\nBoa capacidade de auto-observação, vínculo conjugal estável e gosto por atividade física.\n\n"
     "Objetivos\n1. Conduzir reuniões sem ensaiar na véspera.\n2. Dormir sete horas.\n3. Dizer não sem culpa."
 )
