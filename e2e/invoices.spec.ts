@@ -43,6 +43,18 @@ test('a receipt goes from a missing CPF to a confirmed import', async ({ page, a
   await expect(getButton(page, /Marina.*issued/)).toBeVisible();
 });
 
+test('a receipt is issued from its payment', async ({ page, account }) => {
+  await createReceivedIncome(account);
+  await openApp(page, account);
+  await selectTab(page, 'Finances');
+  await getButton(page, /^Marina.*Received/).click();
+
+  await getButton(page, 'Issue receipt or invoice').click();
+  await getButton(page, 'Issue the receipt').click();
+
+  await expect(getButton(page, 'Share file')).toBeVisible();
+});
+
 test('an NFS-e goes from missing tax settings to its cancellation', async ({ page, request, account }) => {
   await createReceivedIncome(account);
   await installCertificate(request, account);

@@ -5,7 +5,7 @@ import { useSyncClient } from './SyncClient';
 import { type QueryResult, useServerQuery } from './useServerQuery';
 
 /** Returns the cached rows of `listQueries`, from the most recently updated list. */
-function listCachedRows<Row>(queryClient: QueryClient, listQueries: QueryName[]): Row[] {
+export function listCachedRows<Row>(queryClient: QueryClient, listQueries: QueryName[]): Row[] {
   return listQueries
     .flatMap(({ resource, name }) => queryClient.getQueryCache().findAll({ queryKey: [resource, name] }))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)

@@ -8,7 +8,7 @@ import type { Entry, Package } from './queries';
 export const MAX_SESSION_COUNT = 200;
 export const MAX_INSTALLMENT_COUNT = 12;
 
-export type Installment = { cents: number; dueDate: PlainDate };
+type Installment = { cents: number; dueDate: PlainDate };
 
 export function isPackageOpen(sessionPackage: Package): boolean {
   return (

@@ -1,5 +1,5 @@
 import { readBody, type Schemas } from '@/api/client';
-import type { PaginatedQueryDefinition, QueryDefinition } from '@/sync/definitions';
+import type { PaginatedQueryDefinition, QueryDefinition, RowByIdQueryDefinition } from '@/sync/definitions';
 import type { PlainMonth } from '@/utils/plainDates';
 
 export type Entry = Schemas['FinanceEntry'];
@@ -50,15 +50,6 @@ export const receivableEntriesQuery: PaginatedQueryDefinition<Entry> = {
     readBody(api.GET('/finance-entries/receivable', { params: { query: { cursor } } })),
 };
 
-/** Holds a list of at most one entry, so that a pending create can add to it. Read it with `useEntry`. */
-export const entryByIdQuery: QueryDefinition<Entry[], string> = {
-  resource: 'finance-entries',
-  name: 'detail',
-  fetchData: async (api, id) => [
-    await readBody(api.GET('/finance-entries/{id}', { params: { path: { id } } })),
-  ],
-};
-
 export const paymentEntriesQuery: QueryDefinition<Entry[], string> = {
   resource: 'payments',
   name: 'entries',
@@ -91,10 +82,10 @@ export const finishedPackagesQuery: PaginatedQueryDefinition<Package> = {
   fetchPage: (api, _, cursor) => readBody(api.GET('/packages/finished', { params: { query: { cursor } } })),
 };
 
-/** Holds a list of at most one package, so that a pending create can add to it. Read it with `usePackage`. */
-export const packageByIdQuery: QueryDefinition<Package[], string> = {
+export const packageByIdQuery: RowByIdQueryDefinition<Package> = {
   resource: 'packages',
   name: 'detail',
+  listQueries: [openPackagesQuery, finishedPackagesQuery],
   fetchData: async (api, id) => [await readBody(api.GET('/packages/{id}', { params: { path: { id } } }))],
 };
 
@@ -102,6 +93,21 @@ export const packageEntriesQuery: QueryDefinition<Entry[], string> = {
   resource: 'packages',
   name: 'entries',
   fetchData: (api, id) => readBody(api.GET('/packages/{id}/entries', { params: { path: { id } } })),
+};
+
+export const entryByIdQuery: RowByIdQueryDefinition<Entry> = {
+  resource: 'finance-entries',
+  name: 'detail',
+  listQueries: [
+    monthEntriesQuery,
+    owedEntriesQuery,
+    receivableEntriesQuery,
+    packageEntriesQuery,
+    paymentEntriesQuery,
+  ],
+  fetchData: async (api, id) => [
+    await readBody(api.GET('/finance-entries/{id}', { params: { path: { id } } })),
+  ],
 };
 
 export const reportQuery: QueryDefinition<Schemas['FinanceReport'], PlainMonth> = {

@@ -37,6 +37,7 @@ export const invoiceQuery: QueryDefinition<Invoice, string> = {
 export const invoicePreviewQuery: QueryDefinition<Schemas['InvoicePreview'], string[]> = {
   resource: 'invoices',
   name: 'preview',
+  sourceResources: ['payments'],
   fetchData: (api, paymentIds) =>
     readBody(api.POST('/invoices/preview', { body: { payment_ids: paymentIds } })),
 };

@@ -92,7 +92,7 @@ def test_forbidden_status_means_refused_certificate(sefin, identity, dps_xml):
         build_json_response({"nfseXmlGZipB64": "AAAA"}, 201),
     ],
 )
-def test_response_without_verdict_has_unknown_outcome(sefin, identity, dps_xml, response):
+def test_unusable_response_has_unknown_outcome(sefin, identity, dps_xml, response):
     sefin.forced_responses.append(response)
 
     with pytest.raises(UnknownOutcomeError):

@@ -97,6 +97,16 @@ it('saves a phone key with its country code', async () => {
   );
 });
 
+it('fills the Pix key with the profile’s CPF on request', async () => {
+  await renderSettings({});
+  await pressButton(/^Key type:/);
+  await pressButton('CPF');
+
+  await pressButton('Use my CPF');
+
+  expect(await screen.findByDisplayValue('529.982.247-25')).toBeOnTheScreen();
+});
+
 it('shows a key that the server refused under its field', async () => {
   await renderSettings(
     createErrorResponse(400, 'invalid_input', [{ field: 'pix_key', code: 'invalid_pix_key', params: {} }]),

@@ -66,6 +66,11 @@ const styles = StyleSheet.create({
   },
   texts: { gap: 2 },
   details: { justifyContent: 'space-between', columnGap: SPACING.sm },
-  besideAction: { justifyContent: 'flex-start', minHeight: ROW_ACTION_SIZE.height, alignContent: 'center' },
+  besideAction: {
+    justifyContent: 'flex-start',
+    minHeight: ROW_ACTION_SIZE.height,
+    alignContent: 'center',
+    paddingRight: SPACING.xs,
+  },
   action: { position: 'absolute', right: 0, bottom: 2 },
 });

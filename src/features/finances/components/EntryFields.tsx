@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormSegments, FormSelect } from '@/components/forms/FormChoices';
 import { FormDateTime } from '@/components/forms/FormDateTime';
 import { FormInput } from '@/components/forms/FormInput';
@@ -41,8 +42,10 @@ export function EntryFields({ form, hasSource, isLocked }: EntryFieldsProps): Re
       {type === 'income' && !hasSource && !isLocked && (
         <FormPatient control={control} name="patient" isOptional onSelect={suggestAmount} />
       )}
-      {!isLocked && <FormInput control={control} name="amount" kind="money" label={t('fields.amount')} />}
-      <FormDateTime control={control} name="due_date" mode="date" label={t('fields.dueDate')} />
+      <FieldRow minWidths={[140, 180]}>
+        {!isLocked && <FormInput control={control} name="amount" kind="money" label={t('fields.amount')} />}
+        <FormDateTime control={control} name="due_date" mode="date" label={t('fields.dueDate')} />
+      </FieldRow>
       {!hasSource && (
         <FormSelect
           control={control}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
@@ -18,7 +19,9 @@ export function PackageProgress({ sessionPackage, children }: PackageProgressPro
   const { used_session_count: used, session_count: count } = sessionPackage;
   return (
     <Column gap="sm">
-      <SegmentedProgressBar label={t('packages.use')} progress={used / count} />
+      <View aria-hidden>
+        <SegmentedProgressBar label={t('packages.use')} progress={used / count} />
+      </View>
       <Row wraps gap="xs" justify="space-between">
         <Typography variant="secondary">{t('packages.usedCount', { used, count })}</Typography>
         {children}

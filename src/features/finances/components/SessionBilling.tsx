@@ -21,7 +21,7 @@ import { type Entry, openPackagesQuery } from '../queries';
 import { useSettlement } from '../useSettlement';
 import { chargeSessionsWrite, waiveSessionChargeWrite } from '../writes/chargeWrites';
 
-type PriceLineProps = { amount: string; note: string; tone?: Tone; children: ReactNode };
+type PriceLineProps = { amount: string; note: string; tone?: Tone; children?: ReactNode };
 
 function PriceLine({ amount, note, tone, children }: PriceLineProps): ReactNode {
   return (
@@ -108,7 +108,10 @@ export function SessionBilling({ session }: { session: Session }): ReactNode {
     return <Typography variant="secondary">{t('billing.freeOfCharge')}</Typography>;
   }
   const pricedSession = { ...session, price: session.price };
-  if (!charge?.package) {
+  if (!charge) {
+    return <PriceLine amount={session.price} note={t('billing.sessionPrice')} />;
+  }
+  if (!charge.package) {
     return <UnchargedBilling session={pricedSession} />;
   }
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SegmentedProgressBar } from '@/components/ui/SegmentedProgressBar';
 import { Row } from '@/components/ui/Stack';
@@ -27,7 +28,9 @@ export function SummaryCards({ summary, month }: { summary: FinanceSummary; mont
         cents={projectedCents}
         onPress={() => navigation.navigate('Projection', { month })}
       >
-        <SegmentedProgressBar label={progressText} progress={progress} />
+        <View aria-hidden>
+          <SegmentedProgressBar label={progressText} progress={progress} />
+        </View>
         <FigureNote
           text={joinDetails(
             progressText,

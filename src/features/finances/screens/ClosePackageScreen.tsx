@@ -14,13 +14,13 @@ import { Typography } from '@/components/ui/Typography';
 import type { ScreenProps } from '@/routes';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { convertInputToDecimal, formatAmount, formatCents } from '@/utils/money';
 
 import { PackageProgress } from '../components/PackageProgress';
-import { usePackage } from '../detailHooks';
 import { computePackageBalance } from '../packages';
-import { type Entry, type Package, packageEntriesQuery } from '../queries';
+import { type Entry, type Package, packageByIdQuery, packageEntriesQuery } from '../queries';
 import { closePackageWrite } from '../writes/packageWrites';
 
 type ClosePackageFormProps = { sessionPackage: Package; entries: Entry[] };
@@ -84,7 +84,7 @@ function ClosePackageForm({ sessionPackage, entries }: ClosePackageFormProps): R
 }
 
 export function ClosePackageScreen({ route: { params } }: ScreenProps<'ClosePackage'>): ReactNode {
-  const packageQuery = usePackage(params.packageId);
+  const packageQuery = useRowById(packageByIdQuery, params.packageId);
   const entriesQuery = useServerQuery(packageEntriesQuery, params.packageId);
   return packageQuery.data && entriesQuery.data ? (
     <ClosePackageForm sessionPackage={packageQuery.data} entries={entriesQuery.data} />

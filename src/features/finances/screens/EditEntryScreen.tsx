@@ -15,14 +15,15 @@ import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox, useRefusedInput } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { formatAmount } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import { EntryFields } from '../components/EntryFields';
-import { useEntry, usePaymentEntries } from '../detailHooks';
+import { usePaymentEntries } from '../detailHooks';
 import { convertToFormValues, type EntryFormValues, findEntryChanges } from '../entryFormValues';
 import { describeService } from '../entryTexts';
-import type { Entry } from '../queries';
+import { type Entry, entryByIdQuery } from '../queries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';
 import { deleteEntryWrite, updateEntryWrite } from '../writes/entryWrites';
 
@@ -101,7 +102,7 @@ function EditEntryForm({ initialEntry, refusedItemId }: EditEntryFormProps): Rea
 }
 
 export function EditEntryScreen({ route: { params } }: ScreenProps<'EditEntry'>): ReactNode {
-  const query = useEntry(params.entryId);
+  const query = useRowById(entryByIdQuery, params.entryId);
   useGoBackOnRemoval(query.data !== undefined);
   return query.data ? (
     <EditEntryForm initialEntry={query.data} refusedItemId={params.refusedItemId} />

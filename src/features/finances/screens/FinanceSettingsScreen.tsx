@@ -7,10 +7,13 @@ import { FallbackScreen } from '@/components/data/FallbackScreen';
 import { FormSelect } from '@/components/forms/FormChoices';
 import { FormInput } from '@/components/forms/FormInput';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { useAccount } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { useServerQuery } from '@/sync/useServerQuery';
+import { formatCpf } from '@/utils/cpf';
 
 import { MAX_PIX_KEY_LENGTH, PIX_KEY_FORMATS, type PixKeyType } from '../pixKeys';
 import { financeSettingsQuery } from '../queries';
@@ -23,6 +26,7 @@ const KEY_TYPES = Object.keys(PIX_KEY_FORMATS) as PixKeyType[];
 function FinanceSettingsForm({ settings }: { settings: Schemas['FinanceSettings'] }): ReactNode {
   const { t } = useTranslation(['finances', 'common']);
   const outbox = useOutbox();
+  const { cpf } = useAccount();
   const form = useForm<Schemas['FinanceSettingsRequest']>({
     defaultValues: {
       pix_key_type: settings.pix_key_type,
@@ -61,6 +65,14 @@ function FinanceSettingsForm({ settings }: { settings: Schemas['FinanceSettings'
           inputProps={{ autoCapitalize: 'none', autoCorrect: false }}
           isOptional
         />
+        {keyType === 'cpf' && key === '' && cpf !== '' && (
+          <ActionButton
+            variant="link"
+            icon="person-outline"
+            label={t('settings.useOwnCpf')}
+            onPress={() => form.setValue('pix_key', formatCpf(cpf), { shouldDirty: true })}
+          />
+        )}
         <FormInput
           control={control}
           name="pix_city"

@@ -18,16 +18,16 @@ import { Row } from '@/components/ui/Stack';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
 import { useOutbox } from '@/sync/useOutbox';
+import { useRowById } from '@/sync/useRowById';
 import { useServerQuery } from '@/sync/useServerQuery';
 import { sumCents } from '@/utils/money';
 
 import { EntryRow } from '../components/EntryRow';
 import { FigureCard } from '../components/FigureCard';
 import { PackageCard } from '../components/PackageCard';
-import { usePackage } from '../detailHooks';
 import { isReceivable, sortEntries } from '../entries';
 import { isPackageOpen } from '../packages';
-import { type Entry, type Package, packageEntriesQuery } from '../queries';
+import { type Entry, type Package, packageByIdQuery, packageEntriesQuery } from '../queries';
 import { useGoBackOnRemoval } from '../useGoBackOnRemoval';
 import { deletePackageWrite } from '../writes/packageWrites';
 
@@ -83,7 +83,7 @@ export function PackageDetailScreen({
   route: { params },
 }: ScreenProps<'PackageDetail'>): ReactNode {
   const { t } = useTranslation('finances');
-  const packageQuery = usePackage(params.packageId);
+  const packageQuery = useRowById(packageByIdQuery, params.packageId);
   const entriesQuery = useServerQuery(packageEntriesQuery, params.packageId);
   const sessionPackage = packageQuery.data;
   const patient = usePatient(sessionPackage?.patient).data;

@@ -21,7 +21,7 @@ import { Row } from '@/components/ui/Stack';
 import { Typography } from '@/components/ui/Typography';
 import { usePatient } from '@/features/patients/queries';
 import type { ScreenProps } from '@/routes';
-import { useAccountCalendar } from '@/sync/useAccount';
+import { useAccount, useAccountCalendar } from '@/sync/useAccount';
 import { useOutbox } from '@/sync/useOutbox';
 import { formatDate } from '@/utils/dateFormatting';
 import { playCommitHaptic } from '@/utils/haptics';
@@ -78,7 +78,7 @@ function PaymentPickers({ payment, entries }: Settlement): ReactNode {
     <FieldRow minWidths={[160, 160]}>
       <PickerField
         label={t('fields.paymentDate')}
-        valueText={formatDate(payment.date, 'numeric')}
+        valueText={formatDate(payment.date, 'shortDayMonthYear')}
         hasChevron
         onPress={changeDate}
       />
@@ -118,6 +118,7 @@ function UndoPaymentButton(settlement: Settlement): ReactNode {
 
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): ReactNode {
   const { t } = useTranslation('finances');
+  const { plan } = useAccount();
   const query = usePaymentEntries(route.params.paymentId);
   const entries = sortEntries(query.data ?? []);
   const [firstEntry] = entries;
@@ -159,6 +160,14 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>): Re
       {patient && (
         <ScreenFooter>
           <StatementPdfButton payment={payment} patient={patient} />
+          {plan === 'performance' && !payment.is_locked && (
+            <ActionButton
+              variant="secondary"
+              icon="receipt-outline"
+              label={t('payment.issueDocuments')}
+              onPress={() => navigation.navigate('IssueDocuments', { paymentIds: [payment.id] })}
+            />
+          )}
         </ScreenFooter>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '@test/actions';
+import { pressButton, selectSegment, selectTab } from '@test/actions';
 import { buildAccount } from '@test/factories/accounts';
 import {
   buildInvoice,
@@ -64,6 +64,17 @@ it('previews the selected payment', async () => {
 
   await screen.findByRole('button', { name: 'Issue receipts and invoices' });
   expect(server.getBodies('POST /invoices/preview')).toEqual([{ payment_ids: ['payment-1'] }]);
+});
+
+it('preselects the kinds of the chosen filter over those of the tax settings', async () => {
+  await renderInvoices({ 'GET /tax-settings': buildTaxSettings({ city_code: '' }) });
+  await screen.findByRole('checkbox');
+  await selectSegment('All');
+  await userEvent.press(await screen.findByRole('checkbox'));
+
+  await pressButton('Continue with 1 payment');
+
+  expect(await screen.findByRole('button', { name: 'Issue receipts and invoices' })).toBeOnTheScreen();
 });
 
 it('selects the payments of pages that are not loaded', async () => {

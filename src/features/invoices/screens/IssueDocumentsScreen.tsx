@@ -17,7 +17,8 @@ import { formatCents, sumCents } from '@/utils/money';
 import { DraftList } from '../components/issue/DraftList';
 import { IssueFooter } from '../components/issue/IssueFooter';
 import { MissingItems } from '../components/issue/MissingItems';
-import { invoicePreviewQuery } from '../queries';
+import { type InvoiceKind, invoicePreviewQuery } from '../queries';
+import { useDefaultKind } from '../useDefaultKind';
 
 const KIND_OPTIONS = [
   { kind: 'health_receipt', icon: 'medkit-outline' },
@@ -26,23 +27,22 @@ const KIND_OPTIONS = [
 
 export function IssueDocumentsScreen({ navigation, route }: ScreenProps<'IssueDocuments'>): ReactNode {
   const { t } = useTranslation('invoices');
-  const { paymentIds, kind: initialKind } = route.params;
-  const [isOnByKind, setIsOnByKind] = useState({
-    health_receipt: initialKind !== 'nfse',
-    nfse: initialKind !== 'health_receipt',
-  });
+  const defaultKind = useDefaultKind();
+  const { paymentIds, kind: initialKind = defaultKind } = route.params;
+  const [isOnByKind, setIsOnByKind] = useState<Partial<Record<InvoiceKind, boolean>>>({});
   const query = useServerQuery(invoicePreviewQuery, paymentIds);
   const { data: preview, refetch } = query;
   // The user returns here from the screens that supply the missing items.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
-  if (!preview) {
+  if (!preview || !initialKind) {
     return <FallbackScreen query={query} />;
   }
 
   const options = KIND_OPTIONS.map((option) => {
     const drafts = preview.drafts.filter((draft) => draft.kind === option.kind);
-    return { ...option, drafts, isSelected: isOnByKind[option.kind] && drafts.length > 0 };
+    const isOn = isOnByKind[option.kind] ?? (initialKind === 'all' || initialKind === option.kind);
+    return { ...option, drafts, isSelected: isOn && drafts.length > 0 };
   });
   const selectedOptions = options.filter((option) => option.isSelected);
   const kinds = selectedOptions.map((option) => option.kind);

@@ -13,33 +13,25 @@ import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row } from '@/components/ui/Stack';
-import { usePaginatedQuery, useServerQuery } from '@/sync/useServerQuery';
+import type { KindSelection } from '@/routes/invoices';
+import { usePaginatedQuery } from '@/sync/useServerQuery';
 
 import { UncoveredPaymentRow } from './UncoveredPaymentRow';
 import { WaitingFileBanners } from './WaitingFileBanners';
-import { type TaxSettings, taxSettingsQuery, uncoveredPaymentsQuery } from '../../queries';
+import { uncoveredPaymentsQuery } from '../../queries';
+import { useDefaultKind } from '../../useDefaultKind';
 
-const FILTERS = ['all', 'health_receipt', 'nfse'] as const;
-
-type Filter = (typeof FILTERS)[number];
-
-/** An account without tax settings issues only receipts, and a company issues only NFS-e. */
-function getDefaultFilter(settings: TaxSettings | undefined): Filter {
-  if (!settings?.city_code) {
-    return 'health_receipt';
-  }
-  return settings.regime === 'simples' ? 'nfse' : 'all';
-}
+const FILTERS: KindSelection[] = ['all', 'health_receipt', 'nfse'];
 
 export function PendingTab(): ReactNode {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
-  const settingsQuery = useServerQuery(taxSettingsQuery);
-  const [chosenFilter, setChosenFilter] = useState<Filter>();
+  const defaultFilter = useDefaultKind();
+  const [chosenFilter, setChosenFilter] = useState<KindSelection>();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const filter = chosenFilter ?? getDefaultFilter(settingsQuery.data);
+  const filter = chosenFilter ?? defaultFilter ?? 'all';
   const kind = filter === 'all' ? undefined : filter;
-  const isEnabled = settingsQuery.data !== undefined || settingsQuery.error !== null;
+  const isEnabled = defaultFilter !== undefined;
   const query = usePaginatedQuery(uncoveredPaymentsQuery, { kind }, { isEnabled });
   const hasRows = Boolean(query.data?.length);
 
@@ -49,7 +41,7 @@ export function PendingTab(): ReactNode {
     setSelectedIds(body.payment_ids);
   });
 
-  function changeFilter(newFilter: Filter): void {
+  function changeFilter(newFilter: KindSelection): void {
     setChosenFilter(newFilter);
     setSelectedIds([]);
   }
@@ -116,7 +108,7 @@ export function PendingTab(): ReactNode {
             label={t('list.continue', { count: selectedIds.length })}
             isDisabled={selectedIds.length === 0}
             isBusy={selectAll.isRunning}
-            onPress={() => navigation.navigate('IssueDocuments', { paymentIds: selectedIds, kind })}
+            onPress={() => navigation.navigate('IssueDocuments', { paymentIds: selectedIds, kind: filter })}
           />
         </ScreenFooter>
       )}
