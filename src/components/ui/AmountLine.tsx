@@ -6,13 +6,17 @@ import { useIsLargeText } from '@/theme';
 import { Column, Row } from './Stack';
 import { Typography } from './Typography';
 
+const MAX_TITLE_LINE_COUNT = 3;
+
 type AmountLineProps = { title: string; amountText: string };
 
 /** A title with an amount at its right, or under it when the text is large. */
 export function AmountLine({ title, amountText }: AmountLineProps): ReactNode {
   const texts = (
     <>
-      <Typography variant="rowTitle">{title}</Typography>
+      <Typography variant="rowTitle" numberOfLines={MAX_TITLE_LINE_COUNT}>
+        {title}
+      </Typography>
       <Typography variant="rowTitle" style={styles.amount}>
         {amountText}
       </Typography>
