@@ -55,7 +55,7 @@ test('a contract goes from its template to a signed PDF that both parties hold',
 
   await signContract(await openWhatsAppLink(page, patient.phone));
 
-  await expect(getText(page, 'Signed by Marina Souza Albuquerque')).toBeVisible();
+  await expect(getText(page, 'Signed by Marina')).toBeVisible();
   const sharedPdf = await waitForDownload(page, () => getButton(page, 'Share PDF').click());
   expect(extractPdfText(sharedPdf)).toMatch(
     /CPF 111\.444\.777-35.*No sessions in July.*Signature page.*Marina Souza Albuquerque.*127\.0\.0\.1/,

@@ -140,6 +140,12 @@ it('shows that the signer did not authorize the recording', async () => {
   expect(await screen.findByText('Recording and AI not authorised')).toBeOnTheScreen();
 });
 
+it('tells until when the signer can download the PDF', async () => {
+  await renderDetailScreen({ ...signedDeclaration, link: sentContract.link });
+
+  expect(await screen.findByText('Available until April 26')).toBeOnTheScreen();
+});
+
 it('reports an e-mail that was not sent', async () => {
   await renderDetailScreen({ ...sentContract, email: { recipient: 'marina@example.com', state: 'failed' } });
 

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
 import { useAccountCalendar } from '@/sync/useAccount';
 import { formatDate } from '@/utils/dateFormatting';
+import { getFirstName } from '@/utils/text';
 
 import type { PatientDocument } from '../../queries';
 
@@ -54,7 +55,7 @@ export function AnswerRow({ document, answeredAt }: AnswerRowProps): ReactNode {
 
   return (
     <ListRow
-      title={t(`answers.${kind}`, { name: document.signer_name })}
+      title={t(`answers.${kind}`, { name: getFirstName(document.signer_name) })}
       subtitle={timeText}
       leading={<IconAvatar icon={isSigned ? 'checkmark' : 'close'} tone={isSigned ? 'success' : 'danger'} />}
       onPress={openEvidence}
