@@ -41,6 +41,13 @@ export function createApiClient(network: Network, authorization?: Authorization)
   });
 }
 
+type BinaryBody<Bytes> = { body: string; bodySerializer: () => Bytes; headers: Record<string, string> };
+
+/** The generated type of a binary body is `string`, so the bytes enter through the serializer. */
+export function buildBinaryBody<Bytes extends ArrayBuffer | Uint8Array>(bytes: Bytes): BinaryBody<Bytes> {
+  return { body: '', bodySerializer: () => bytes, headers: { 'Content-Type': 'application/octet-stream' } };
+}
+
 export async function readBody<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
   return (await call).data as Data;
 }

@@ -1,4 +1,4 @@
-import { type ApiClient, readBody, type Schemas } from '@/api/client';
+import { type ApiClient, buildBinaryBody, readBody, type Schemas } from '@/api/client';
 import type { operations } from '@/api/schema';
 
 export type ImportPreview = Schemas['ImportPreview'];
@@ -10,19 +10,12 @@ type ImportOptions = NonNullable<operations['patient_import_create']['parameters
 /** A picked file with the server's reading of it. It exists only in memory. */
 export type Spreadsheet = { name: string; content: ArrayBuffer; preview: ImportPreview };
 
-type FileBody = { body: string; bodySerializer: () => ArrayBuffer; headers: Record<string, string> };
-
-/** The generated type of a binary body is `string`, so the bytes enter through the serializer. */
-function buildFileBody(content: ArrayBuffer): FileBody {
-  return { body: '', bodySerializer: () => content, headers: { 'Content-Type': 'application/octet-stream' } };
-}
-
 export function fetchPreview(
   api: ApiClient,
   content: ArrayBuffer,
   query: PreviewOptions = {},
 ): Promise<ImportPreview> {
-  return readBody(api.POST('/patient-import/preview', { params: { query }, ...buildFileBody(content) }));
+  return readBody(api.POST('/patient-import/preview', { params: { query }, ...buildBinaryBody(content) }));
 }
 
 export function submitImport(
@@ -30,5 +23,5 @@ export function submitImport(
   content: ArrayBuffer,
   query: ImportOptions,
 ): Promise<Schemas['ImportResult']> {
-  return readBody(api.POST('/patient-import', { params: { query }, ...buildFileBody(content) }));
+  return readBody(api.POST('/patient-import', { params: { query }, ...buildBinaryBody(content) }));
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { computeBackoffDelay } from '@/api/backoff';
-import { readBody } from '@/api/client';
+import { buildBinaryBody, readBody } from '@/api/client';
 import { buildQueryKey, updateQuery } from '@/sync/definitions';
 import { commitOptimisticUpdate } from '@/sync/optimisticUpdates';
 import type { OutboxState } from '@/sync/Outbox';
@@ -125,10 +125,7 @@ export class Uploader {
       recording = await readBody(
         api.PUT('/recordings/{id}/audio', {
           params: { path: { id }, query: { offset } },
-          headers: { 'Content-Type': 'application/octet-stream' },
-          // The generated type of a binary body is a string, so the serializer supplies the bytes.
-          body: '',
-          bodySerializer: () => chunk,
+          ...buildBinaryBody(chunk),
         }),
       );
       const progress = recording.received_byte_count / byteCount;
