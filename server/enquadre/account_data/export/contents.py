@@ -14,7 +14,7 @@ from enquadre.account_data.export.zip_stream import ArchiveEntry
 from enquadre.core.account_scope import get_active_account
 from enquadre.core.encrypted_files import read_encrypted_file
 from enquadre.documents.models import Document, Template
-from enquadre.history.record_pdf.rendering import render_record_pdf
+from enquadre.history.record_pdf.rendering import DEFAULT_SECTIONS, RecordSection, render_record_pdf
 from enquadre.invoices.models import Invoice
 from enquadre.invoices.nfse.danfse import render_danfse
 from enquadre.patients.models import Patient
@@ -48,7 +48,9 @@ def build_archive_entries(report_progress: Callable[[int], None]) -> Iterator[Ar
 
 def _build_patient_entries(patient: Patient) -> Iterator[ArchiveEntry]:
     directory = _("patients") + "/" + _build_unique_name(patient.name, patient.id)
-    yield ArchiveEntry(directory + "/" + _("record.pdf"), [render_record_pdf(patient)])
+    # The JSON tables hold a scale's answers as numbers, without their wording.
+    record_pdf = render_record_pdf(patient, [*DEFAULT_SECTIONS, RecordSection.ASSESSMENTS])
+    yield ArchiveEntry(directory + "/" + _("record.pdf"), [record_pdf])
     for document in Document.objects.filter(patient=patient).select_related("pdf_file"):
         if document.pdf_file and document.sent_at:
             sent_date = get_active_account().convert_to_local_date(document.sent_at)

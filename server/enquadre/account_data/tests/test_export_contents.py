@@ -10,6 +10,7 @@ from enquadre.core.account_scope import activate_account_scope
 from enquadre.patients.models import Patient
 from test.clock import parse_local_time
 from test.factories.account_data import create_row_of_each_model
+from test.factories.assessments import AssessmentResultFactory
 from test.factories.documents import SignedDocumentFactory
 from test.factories.finances import SettledEntryFactory
 from test.factories.invoices import IssuedNfseFactory
@@ -39,6 +40,14 @@ def test_archive_has_record_pdf_of_archived_patient(download_archive):
     pdf = download_archive().read(f"pacientes/marina-albuquerque-{note.patient_id.hex[:8]}/prontuario.pdf")
 
     assert note.content in extract_pdf_text(pdf)
+
+
+def test_record_pdf_has_scale_results(download_archive):
+    result = AssessmentResultFactory()
+
+    pdf = download_archive().read(f"pacientes/marina-albuquerque-{result.patient_id.hex[:8]}/prontuario.pdf")
+
+    assert "8 de 27" in extract_pdf_text(pdf)
 
 
 def test_patients_with_same_name_get_separate_directories(download_archive):

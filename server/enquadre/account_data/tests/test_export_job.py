@@ -19,7 +19,7 @@ def get_download_url(api_client):
     return api_client.post("/account-export/link").json()["url"]
 
 
-def raise_render_error(patient):
+def raise_render_error(patient, sections):
     raise RuntimeError("render failed")
 
 
