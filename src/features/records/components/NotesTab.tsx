@@ -25,6 +25,7 @@ export function NotesTab({ patient }: { patient: Patient }): ReactNode {
   const { searchWords, query: searchQuery } = useNoteSearch(patient.id, searchText);
   const notesQuery = usePaginatedQuery(patientNotesQuery, patient.id);
   const isSearching = searchWords.length > 0;
+  const hasLoadedNotes = Boolean(notesQuery.data?.length) && !notesQuery.hasOnlyUnsentRows;
 
   const isClosing = patient.archived && !notesQuery.data?.[0]?.is_closing;
   const newNoteParams = { patientId: patient.id, isClosing };
@@ -51,7 +52,7 @@ export function NotesTab({ patient }: { patient: Patient }): ReactNode {
                 onPress={() => navigation.navigate('WriteNote', otherDraft)}
               />
             )}
-            {(isSearching || Boolean(notesQuery.data?.length)) && (
+            {(isSearching || hasLoadedNotes) && (
               <SearchInput placeholder={t('notes.search')} value={searchText} onChange={setSearchText} />
             )}
           </>

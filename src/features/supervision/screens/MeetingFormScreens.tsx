@@ -54,7 +54,7 @@ function MeetingEditor(props: EditorProps<MeetingFormValues>): ReactNode {
             options={groupOptions}
             isOptional
           />
-          <FieldRow minWidths={[230, 110]}>
+          <FieldRow minWidths={[190, 110]}>
             <FormDateTime control={control} name="date" mode="date" label={t('date')} />
             <FormDateTime control={control} name="time" mode="time" label={t('meetings.time')} />
           </FieldRow>
