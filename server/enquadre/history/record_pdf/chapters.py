@@ -1,7 +1,8 @@
 from django.utils.translation import gettext as _
 
 from enquadre.assessments.models import AssessmentResult, AssessmentSource, RiskFlag
-from enquadre.core.formatting import format_instant
+from enquadre.core.account_scope import get_active_account
+from enquadre.core.formatting import format_instant, format_long_date
 from enquadre.documents.content import get_title
 from enquadre.documents.models import Document, Template
 from enquadre.history.record_pdf.parts import Chapter, Entry, describe_authorship
@@ -66,18 +67,18 @@ def _build_result_entry(result: AssessmentResult) -> Entry:
         source_pattern = _("Answered through a link on %(instant)s")
     else:
         source_pattern = _("Answered in person on %(instant)s")
-    answers = "\n".join(
-        f"{scale.items.index(answer.item) + 1}. {answer.item.text} — {answer.option.label}"
-        for answer in result.answered_items
-    )
-    fields = [(source_pattern % {"instant": format_instant(result.taken_at)}, answers)]
-    if hasattr(result, "risk_flag"):
-        fields.append((_("Risk flag"), _describe_risk_flag(result.risk_flag)))
+    source = source_pattern % {"instant": format_instant(result.taken_at)}
+    local_date = get_active_account().convert_to_local_date(result.taken_at)
+    flag = getattr(result, "risk_flag", None)
     return Entry(
-        heading=scale.short_name,
+        heading=f"{scale.short_name} · {format_long_date(local_date)}",
         detail=f"{score} · {result.band.label}",
-        fields=fields,
-        footnote=f"{scale.name}. {scale.credit}",
+        table_rows=[
+            (f"{scale.items.index(answer.item) + 1}. {answer.item.text}", answer.option.label)
+            for answer in result.answered_items
+        ],
+        fields=[(_("Risk flag"), _describe_risk_flag(flag))] if flag else [],
+        footnote=f"{source}\n{scale.name}. {scale.credit}",
     )
 
 

@@ -14,6 +14,8 @@ from enquadre.records.models import Formulation, ProgressNote
 class Entry:
     # Pairs of label and text.
     fields: Sequence[tuple[str, str]] = ()
+    # Pairs of question and short answer, set as a table above `fields`.
+    table_rows: Sequence[tuple[str, str]] = ()
     heading: str = ""
     detail: str = ""
     footnote: str = ""

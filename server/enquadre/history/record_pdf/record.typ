@@ -13,6 +13,13 @@
       heading(level: 2, entry.heading), text(size: 9pt, fill: accent-color, entry.detail),
     ))
   }
+  for (question, answer) in entry.table_rows {
+    block(above: 0.9em, below: 0.9em, breakable: false, text(size: 9.5pt, grid(
+      columns: (1fr, 45mm),
+      column-gutter: 12pt,
+      text(fill: secondary-color, question), text(weight: 600, answer),
+    )))
+  }
   for (label, value) in entry.fields {
     block(above: 1.4em, if label == "" { value } else { render-field(label, value) })
   }
