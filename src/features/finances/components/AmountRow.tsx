@@ -5,7 +5,7 @@ import { AmountLine } from '@/components/ui/AmountLine';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { MAX_CONTROL_FONT_SCALE, SIZE, SPACING, type Tone } from '@/theme';
+import { MAX_PINNED_FONT_SCALE, SIZE, SPACING, type Tone } from '@/theme';
 import { formatCents } from '@/utils/money';
 
 export const ROW_ACTION_SIZE = { width: 76, height: 28 };
@@ -32,7 +32,7 @@ export function AmountRow({
   action,
   onPress,
 }: AmountRowProps): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_PINNED_FONT_SCALE);
   const actionWidth = ROW_ACTION_SIZE.width * fontScale;
   return (
     <View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { createStyleHook, MAX_CONTROL_FONT_SCALE, RADIUS, SIZE } from '@/theme';
+import { createStyleHook, MAX_PINNED_FONT_SCALE, RADIUS, SIZE } from '@/theme';
 
 import { ROW_ACTION_SIZE } from './AmountRow';
 import type { Entry } from '../queries';
@@ -22,7 +22,7 @@ export function SettleButton({ entry, name }: { entry: Entry; name: string }): R
       style={styles.target}
     >
       <Column align="center" justify="center" style={styles.outline}>
-        <Typography variant="control" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Typography variant="control" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t(`settle.${entry.type}.label`)}
         </Typography>
       </Column>
