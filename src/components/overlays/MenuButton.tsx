@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ListOption, useDialogs } from './useDialogs';
 import { CircleButton } from '../ui/CircleButton';
 
-export type MenuItem = Omit<ListOption<never>, 'value'> & { onPress: () => void };
+type MenuItem = Omit<ListOption<never>, 'value'> & { onPress: () => void };
 
 type MenuButtonProps = {
   title: string;

@@ -30,7 +30,7 @@ type Confirmation = {
 type Selection<Value> = { title: string; options: ListOption<Value>[]; selectedValue?: Value };
 
 /** Each resolves to undefined, or to false, if the sheet is dismissed. */
-export type Dialogs = {
+type Dialogs = {
   askQuestion: <Value>(question: Question<Value>) => Promise<Value | undefined>;
   askConfirmation: (confirmation: Confirmation) => Promise<boolean>;
   selectOption: <Value>(selection: Selection<Value>) => Promise<Value | undefined>;

@@ -10,12 +10,9 @@ import {
   buildTaxSettings,
   buildUncoveredPayment,
 } from '@test/factories/invoices';
+import { buildPage } from '@test/factories/pages';
 import type { RouteHandler } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
-
-function buildPage(...results: object[]) {
-  return { results, next_cursor: null };
-}
 
 function renderInvoices(handlers: Record<string, RouteHandler> = {}) {
   return renderApp({

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pickDateTime, pressButton } from '@test/actions';
+import { buildPage } from '@test/factories/pages';
 import {
   buildMeeting,
   buildOpinion,
@@ -9,10 +10,6 @@ import {
 } from '@test/factories/supervision';
 import { createErrorResponse, type RouteHandler } from '@test/FakeServer';
 import { renderApp } from '@test/renderApp';
-
-function buildPage(...results: object[]) {
-  return { results, next_cursor: null };
-}
 
 function renderSupervision(handlers: Record<string, RouteHandler> = {}) {
   return renderApp({
