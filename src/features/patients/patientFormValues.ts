@@ -45,7 +45,7 @@ export function convertToPatientFields(values: PatientFormValues): Omit<Schemas[
   return {
     name: splitWords(values.name).join(' '),
     birth_date: values.birth_date || null,
-    phone: parsePhone(values.phone) ?? '',
+    phone: parsePhone(values.phone || values.guardian_phone) ?? '',
     email: values.email,
     cpf: extractDigits(values.cpf),
     default_price: values.default_price ? convertInputToDecimal(values.default_price) : null,

@@ -25,6 +25,20 @@ it('sends a typed phone as E.164', async () => {
   );
 });
 
+it("sends the guardian's phone for a child without one", async () => {
+  const server = await fillNewPatientForm();
+  await fillField('Phone', '');
+  await pressButton(/^Add a guardian/);
+  await fillField('Guardian’s name', 'Carla Lopes');
+  await fillField('Guardian’s phone', '(21) 99876-5432');
+
+  await pressButton('Add patient');
+
+  await waitFor(() =>
+    expect(server.getBodies('POST /patients')).toMatchObject([{ phone: '+5521998765432' }]),
+  );
+});
+
 it('refuses a CPF with wrong check digits', async () => {
   await fillNewPatientForm();
 

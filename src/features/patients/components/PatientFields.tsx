@@ -84,6 +84,7 @@ type PatientFieldsProps = {
 export function PatientFields({ control, isBirthDateOptional }: PatientFieldsProps): ReactNode {
   const { t } = useTranslation('patients');
   const { currentDate } = useAccountCalendar();
+  const hasGuardianPhone = useWatch({ control, name: 'guardian_phone' }) !== '';
   return (
     <>
       <FormInput
@@ -102,7 +103,13 @@ export function PatientFields({ control, isBirthDateOptional }: PatientFieldsPro
         isOptional={isBirthDateOptional}
         startsOnYear
       />
-      <FormInput control={control} name="phone" kind="phone" label={t('fields.phone')} />
+      <FormInput
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t('fields.phone')}
+        isOptional={hasGuardianPhone}
+      />
       <FormInput control={control} name="email" kind="email" label={t('fields.email')} isOptional />
       <FieldRow minWidths={[160, 170]}>
         <FormInput control={control} name="cpf" kind="cpf" label={t('fields.cpf')} isOptional />
