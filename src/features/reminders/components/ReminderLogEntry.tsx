@@ -58,7 +58,7 @@ export function ReminderLogEntry({ reminder, sessionStart, senderName }: Reminde
             name: senderName,
             text: reply.text,
           })}
-          detail={formatInstant(reply.sent_at)}
+          detail={joinDetails(formatInstant(reply.sent_at), isForEarlierStart && t('log.earlierStart'))}
           {...REPLY_APPEARANCES[reply.kind]}
         />
       ))}
