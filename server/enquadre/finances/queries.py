@@ -8,7 +8,7 @@ from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import BooleanField, Count, F, Func, Q, QuerySet, Sum
+from django.db.models import BooleanField, Count, F, Func, OuterRef, Q, QuerySet, Subquery, Sum
 
 from enquadre.core.account_scope import get_active_account
 from enquadre.finances.choices import EntryType
@@ -72,8 +72,10 @@ def get_open_packages() -> QuerySet[Package]:
 
 def get_uncharged_sessions() -> QuerySet[Session]:
     """The open sessions that have a price and no entry, in start order."""
-    sessions = Session.objects.filter(status__in=OPEN_STATUSES, price__isnull=False, finance_entry=None)
-    return sessions.order_by("start", "id")
+    sessions = Session.objects.filter(status__in=OPEN_STATUSES, price__isnull=False)
+    # A scalar subquery is one index lookup per session; a join can scan the entries of every account.
+    entry_id = Subquery(FinanceEntry.objects.filter(session=OuterRef("id")).values("id"))
+    return sessions.alias(entry_id=entry_id).filter(entry_id=None).order_by("start", "id")
 
 
 def find_covering_packages(patient_ids: Iterable[UUID]) -> dict[UUID, Package]:
