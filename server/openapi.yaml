@@ -4722,6 +4722,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
   /time-off:
+    get:
+      operationId: time_off_list
+      description: The periods that have not ended.
+      tags:
+      - time-off
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TimeOff'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
     post:
       operationId: time_off_create
       description: Time off affects later series renewals. `POST /sessions/cancel`

@@ -47,6 +47,12 @@ export const seriesQuery: QueryDefinition<Schemas['Series'], string> = {
   fetchData: (api, id) => readBody(api.GET('/series/{id}', { params: { path: { id } } })),
 };
 
+export const timeOffQuery: QueryDefinition<Schemas['TimeOff'][]> = {
+  resource: 'time-off',
+  name: 'list',
+  fetchData: (api) => readBody(api.GET('/time-off')),
+};
+
 export const holidaysQuery: QueryDefinition<Holiday[], { year: number; language: Language }> = {
   resource: 'holidays',
   name: 'year',

@@ -1,11 +1,14 @@
 import type { Schemas } from '@/api/client';
 import { i18next } from '@/i18n';
-import type { WriteDefinition } from '@/sync/definitions';
+import { updateQuery, type WriteDefinition } from '@/sync/definitions';
 import { formatDate } from '@/utils/dateFormatting';
+import { appendRow, removeRow } from '@/utils/rows';
+
+import { timeOffQuery } from './queries';
 
 type TimeOff = Schemas['TimeOffRequest'];
 
-function formatPeriod({ start_date, end_date }: TimeOff): string {
+export function formatPeriod({ start_date, end_date }: TimeOff): string {
   return `${formatDate(start_date, 'dayMonth')} – ${formatDate(end_date, 'dayMonth')}`;
 }
 
@@ -16,7 +19,7 @@ export const createTimeOffWrite: WriteDefinition<TimeOff> = {
   send: (api, body) => api.POST('/time-off', { body }),
   getRowIds: () => [],
   getCreatedId: ({ id }) => id,
-  getOptimisticUpdates: () => [],
+  getOptimisticUpdates: (timeOff) => [updateQuery(timeOffQuery, (periods) => appendRow(periods, timeOff))],
   describeInput: (timeOff) => ({
     title: i18next.t('scheduling:writes.createTimeOff', { period: formatPeriod(timeOff) }),
     details: [],
@@ -28,7 +31,7 @@ export const deleteTimeOffWrite: WriteDefinition<TimeOff> = {
   resources: [],
   send: (api, { id }) => api.DELETE('/time-off/{id}', { params: { path: { id } } }),
   getRowIds: () => [],
-  getOptimisticUpdates: () => [],
+  getOptimisticUpdates: ({ id }) => [updateQuery(timeOffQuery, (periods) => removeRow(periods, id))],
   describeInput: (timeOff) => ({
     title: i18next.t('scheduling:writes.deleteTimeOff', { period: formatPeriod(timeOff) }),
     details: [],

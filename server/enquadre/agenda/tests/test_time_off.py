@@ -32,6 +32,13 @@ def test_deleted_time_off_does_not_affect_renewal(api_client):
     assert renew_late_evening_series(api_client) == ["scheduled"] * 4
 
 
+def test_list_leaves_out_time_off_that_has_ended(api_client):
+    api_client.post("/time-off", TIME_OFF)
+    api_client.post("/time-off", {"id": uuid.uuid4(), "start_date": "2026-07-01", "end_date": "2026-07-15"})
+
+    assert [period["end_date"] for period in api_client.get("/time-off").json()] == ["2027-02-02"]
+
+
 def test_replayed_create_stores_one_time_off(api_client):
     for _ in range(2):
         api_client.post("/time-off", TIME_OFF)

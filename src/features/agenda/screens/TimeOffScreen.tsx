@@ -27,6 +27,8 @@ import { useServerQuery } from '@/sync/useServerQuery';
 import { playCommitHaptic } from '@/utils/haptics';
 import { addDays } from '@/utils/plainDates';
 
+import { BookedTimeOff } from '../components/BookedTimeOff';
+
 export function TimeOffScreen({ navigation, route: { params } }: ScreenProps<'TimeOff'>): ReactNode {
   const { t } = useTranslation(['agenda', 'scheduling']);
   const { formatInstant } = useAccountCalendar();
@@ -65,6 +67,7 @@ export function TimeOffScreen({ navigation, route: { params } }: ScreenProps<'Ti
         layout="grouped"
         header={
           <>
+            <BookedTimeOff />
             <Typography color="textSecondary">{t('timeOff.introduction')}</Typography>
             <FieldRow minWidths={[200, 200]}>
               <FormDateTime control={control} name="startDate" mode="date" label={t('timeOff.startDate')} />
