@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PaginatedQueryResult, QueryResult } from '@/sync/useServerQuery';
 import { SPACING } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryContent';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ActionButton } from '../ui/ActionButton';
@@ -41,6 +42,7 @@ export function QueryList<Row extends { id: string }>({
   );
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) =>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ListCell } from '@/components/data/ListCell';
 import { Pill } from '@/components/ui/Pill';
 import { GroupedRow } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
@@ -30,6 +31,7 @@ export function PreviewRowList({
   const rows = filterRows(preview, shownStatus);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={(row) => String(row.number)}
       renderItem={({ item, index }) => (
