@@ -25,16 +25,15 @@ def queue_message(
     deduplication_key: str | None = None,
 ) -> OutgoingMessage:
     """Store a message for a worker to send after commit. A repeated `deduplication_key` stores nothing."""
-    message, _ = OutgoingMessage.objects.get_or_create(
+    message = OutgoingMessage(
         id=uuid.uuid5(uuid.NAMESPACE_OID, deduplication_key) if deduplication_key else uuid.uuid4(),
-        defaults={
-            "phone": phone,
-            "content": content,
-            "patient_id": patient_id,
-            "expires_at": expires_at,
-            "resources": list(resources),
-        },
+        phone=phone,
+        content=content,
+        patient_id=patient_id,
+        expires_at=expires_at,
+        resources=list(resources),
     )
+    OutgoingMessage.objects.bulk_create([message], ignore_conflicts=True)
     enqueue_after_commit(send_queued_message, message.id)
     return message
 
