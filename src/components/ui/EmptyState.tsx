@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyleHook, RADIUS, SPACING } from '@/theme';
 
@@ -9,6 +9,9 @@ import { SkeletonRow } from './Skeleton';
 import { SplitTitle, type TitleText } from './SplitTitle';
 import { Column } from './Stack';
 import { Typography } from './Typography';
+
+// On a shorter screen, the illustration would push the call to action out of view.
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 type EmptyStateProps = {
   icon: IconName;
@@ -20,6 +23,7 @@ type EmptyStateProps = {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const mark = (
     <Column align="center" justify="center" style={styles.mark}>
       <Icon name={icon} color="onPrimary" />
@@ -27,14 +31,18 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   );
   return (
     <Column gap="md" style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <Card style={styles.backCard}>
-          <SkeletonRow />
-        </Card>
-        <Card style={styles.frontCard}>
-          <SkeletonRow leading={mark} />
-        </Card>
-      </View>
+      {height < MIN_ILLUSTRATED_HEIGHT ? (
+        <Column align="center">{mark}</Column>
+      ) : (
+        <View aria-hidden style={styles.illustration}>
+          <Card style={styles.backCard}>
+            <SkeletonRow />
+          </Card>
+          <Card style={styles.frontCard}>
+            <SkeletonRow leading={mark} />
+          </Card>
+        </View>
+      )}
       <SplitTitle text={title} variant="heading" isCentered />
       <Typography color="textSecondary" isCentered style={styles.message}>
         {message}
